@@ -1,0 +1,62 @@
+import { isSupportedCountry } from 'libphonenumber-js/max';
+import { z } from 'zod';
+import { Flag, line, Timestamp } from './fields';
+import { LENGTHS } from './limits';
+import { parsePhone } from './phone';
+
+export const Building = z.object({ id: z.string(), name: z.string(), street_line: z.string() });
+export type Building = z.infer<typeof Building>;
+
+export const Unit = z.object({ id: z.string(), building_id: z.string(), label: z.string() });
+export type Unit = z.infer<typeof Unit>;
+
+export const User = z.object({
+  id: z.string(),
+  email: z.string(),
+  name: z.string().nullable().describe('Null until the provider or the user gives one.'),
+  phone: z.string().nullable().describe('E.164'),
+  role: z.enum(['resident', 'staff']).describe('Staff if the account is staff of any building.'),
+  created_at: Timestamp,
+  notify_notices: z.boolean(),
+  notify_requests: z.boolean(),
+  notify_board: z.boolean(),
+});
+export type User = z.infer<typeof User>;
+
+export const Session = z.object({
+  user: User,
+  tenancy_id: z.string().nullable(),
+  unit: Unit.nullable(),
+  building: Building.nullable().describe("The building of the account's home."),
+  staff_buildings: z.array(Building),
+});
+export type Session = z.infer<typeof Session>;
+
+const PushToken = z.string().regex(/^[\x21-\x7e]{1,1024}$/, 'This is not a device token.');
+
+export const ProfileChange = z
+  .object({
+    name: line(LENGTHS.name),
+    phone: z.string('Enter the number as text.').max(64, 'This number is too long.').nullable(),
+    phone_country: z
+      .string()
+      .trim()
+      .toUpperCase()
+      .refine((code): boolean => isSupportedCountry(code), 'Use a two-letter country code, such as CA.'),
+    push_token: PushToken.nullable().describe("Adds this device. Null drops all of the account's devices."),
+    drop_push_token: PushToken.describe('Drops this device, at sign-out.'),
+    notify_notices: Flag,
+    notify_requests: Flag,
+    notify_board: Flag,
+  })
+  .partial()
+  .transform(({ phone_country, ...change }, context) => {
+    if (typeof change.phone !== 'string') return change;
+    const phone = parsePhone(change.phone, phone_country);
+    if (phone.ok) return { ...change, phone: phone.e164 };
+    context.addIssue({ code: 'custom', path: ['phone'], message: phone.message });
+    return z.NEVER;
+  });
+export type ProfileChange = z.output<typeof ProfileChange>;
+
+export const FORMER_RESIDENT = 'Former resident';

@@ -1,0 +1,16 @@
+import { z } from 'zod';
+
+export const ClientConfig = z.object({
+  firebase: z.object({
+    apiKey: z.string(),
+    authDomain: z.string(),
+    projectId: z.string(),
+  }),
+  sign_in_provider: z.string(),
+  auth_emulator_url: z.string().optional().describe('Only in local mode.'),
+  bugsnag: z
+    .object({ api_key: z.string(), notify_url: z.string().optional() })
+    .optional()
+    .describe('For the browser app. Absent when crash reports are off.'),
+});
+export type ClientConfig = z.infer<typeof ClientConfig>;

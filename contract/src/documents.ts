@@ -1,0 +1,48 @@
+import { z } from 'zod';
+import { BuildingChoice, BuildingPageQuery, Id, line, Timestamp } from './fields';
+import { LENGTHS } from './limits';
+
+/** In the order in which the list groups them. */
+export const DOCUMENT_CATEGORIES = ['lease', 'house_rules', 'manuals', 'minutes', 'other'] as const;
+export const DocumentCategory = z.enum(DOCUMENT_CATEGORIES, 'Choose a category.');
+export type DocumentCategory = z.infer<typeof DocumentCategory>;
+
+export const Document = z.object({
+  id: z.string(),
+  building_id: z.string(),
+  unit_id: z.string().nullable().describe('Null means the whole building.'),
+  unit_label: z.string().nullable(),
+  former_household: z.boolean(),
+  title: z.string(),
+  category: DocumentCategory,
+  size_bytes: z.int(),
+  mime: z.string(),
+  created_at: Timestamp,
+});
+export type Document = z.infer<typeof Document>;
+
+export const DocumentQuery = BuildingPageQuery.extend({ q: line(LENGTHS.search).optional() });
+
+export const NewDocument = BuildingChoice.extend({
+  title: line(LENGTHS.documentTitle),
+  category: DocumentCategory,
+  // An empty value is refused: a form that lost its unit must not publish a lease to the whole building.
+  unit_id: Id.optional().describe('Leave out for the whole building.'),
+}).strict();
+export type NewDocument = z.output<typeof NewDocument>;
+
+export const DocumentLink = z.object({
+  url: z.string().describe('The PDF, to show.'),
+  download_url: z.string().describe('The PDF, as an attachment.'),
+  viewer_url: z.string().describe('A page that draws the PDF.'),
+  expires_at: Timestamp,
+});
+export type DocumentLink = z.infer<typeof DocumentLink>;
+
+const FILE_NAME_CHARACTERS = 60;
+
+/** A name for the download that every file system accepts: at four bytes a character, it stays under 255. */
+export function pdfFileName(title: string): string {
+  const stem = title.replace(/\.pdf$/i, '').replace(/^\.|[\\/:*?"<>|%#\p{C}]/gu, '-');
+  return `${Array.from(stem).slice(0, FILE_NAME_CHARACTERS).join('')}.pdf`;
+}

@@ -1,0 +1,81 @@
+import { z } from 'zod';
+import type { LengthLimit } from './limits';
+
+// Tabs and line breaks are text. Other control characters are invisible, and PostgreSQL cannot store NUL.
+const CONTROL_CHARACTERS = /[^\P{Cc}\t\n]/gu;
+// Pasted text often carries zero-width characters at its ends, which `trim` leaves alone.
+const BLANK = /[\s\u200b\u200e\u200f\u202a-\u202e\u2060]/u;
+const LONE_SURROGATE = /[\ud800-\udfff]/u;
+
+export function codePointCount(text: string): number {
+  return Array.from(text).length;
+}
+
+function trimBlanks(text: string): string {
+  let start = 0;
+  let end = text.length;
+  while (start < end && BLANK.test(text.charAt(start))) start += 1;
+  while (end > start && BLANK.test(text.charAt(end - 1))) end -= 1;
+  return text.slice(start, end);
+}
+
+/** Multipart turns every line break into CRLF, so both encodings must come out the same. */
+export function cleanText(text: string): string {
+  return trimBlanks(text.replace(/\r\n?|[\v\f\u0085]/g, '\n').replace(CONTROL_CHARACTERS, '')).normalize('NFC');
+}
+
+function cleanLine(text: string): string {
+  return cleanText(text).replace(/\s+/g, ' ');
+}
+
+function limitedText(clean: (text: string) => string, { min, max }: LengthLimit): z.ZodString {
+  return z
+    .string('Fill in this field.')
+    .overwrite(clean)
+    .refine((text) => !LONE_SURROGATE.test(text), 'This text has a broken character. Type it again.')
+    .refine((text) => codePointCount(text) >= min, min > 1 ? `Use at least ${min} characters.` : 'Fill in this field.')
+    .refine((text) => codePointCount(text) <= max, `Use at most ${max} characters.`)
+    .meta({ minLength: min, maxLength: max });
+}
+
+export const line = (limit: LengthLimit): z.ZodString => limitedText(cleanLine, limit);
+export const paragraphs = (limit: LengthLimit): z.ZodString => limitedText(cleanText, limit);
+
+export function normalizeEmail(address: string): string {
+  return trimBlanks(address).toLowerCase();
+}
+
+const EMAIL_MESSAGE = 'Enter one e-mail address, such as name@example.org.';
+
+export const Email = z
+  .string(EMAIL_MESSAGE)
+  // Mail programs copy an address as "Name <address>" or "mailto:address".
+  .overwrite((typed) => normalizeEmail(typed).replace(/^[^<>@]*<([^<>]*)>$|^mailto:(.*)$/, '$1$2'))
+  .max(254, EMAIL_MESSAGE)
+  .regex(/^[^\s\p{C}@<>,;:"()[\]\\]+@(?:[\p{L}\p{N}-]+\.)+[\p{L}\p{N}-]{2,}$/u, EMAIL_MESSAGE);
+
+export const Id = z.uuid('This is not an id.').toLowerCase();
+
+/** Multipart fields and query strings carry booleans as text. */
+export const Flag = z.union([z.boolean(), z.stringbool()], 'Use true or false.');
+
+/** A moment as the server writes it: ISO 8601 in UTC. */
+export const Timestamp = z.string().meta({ format: 'date-time' });
+
+export const Photo = z.object({ url: z.string(), thumbnail_url: z.string() });
+export type Photo = z.infer<typeof Photo>;
+
+export const PageQuery = z.object({ cursor: z.string().max(400).optional() });
+export const BuildingChoice = z.object({ building_id: Id.optional() });
+export const BuildingPageQuery = PageQuery.extend(BuildingChoice.shape);
+
+export interface Page<Item> {
+  items: Item[];
+  next_cursor: string | null;
+}
+
+export function pageOf<Item extends z.ZodType>(
+  item: Item,
+): z.ZodObject<{ items: z.ZodArray<Item>; next_cursor: z.ZodNullable<z.ZodString> }> {
+  return z.object({ items: z.array(item), next_cursor: z.string().nullable() });
+}

@@ -1,0 +1,14 @@
+import { z } from 'zod';
+import { Building, Unit } from './account';
+import { Document } from './documents';
+import { Post } from './posts';
+import { ServiceRequest } from './requests';
+
+export const Home = z.object({
+  building: Building,
+  unit: Unit.nullable().describe("The caller's unit, if it is in this building."),
+  posts: z.array(Post).describe('The three newest.'),
+  requests: z.array(ServiceRequest).describe('The open ones, newest first, at most a page.'),
+  document: Document.nullable().describe('The newest.'),
+});
+export type Home = z.infer<typeof Home>;

@@ -1,0 +1,36 @@
+const MEGABYTE = 1024 * 1024;
+
+export interface LengthLimit {
+  readonly min: number;
+  readonly max: number;
+}
+
+/** Counted in code points, after trimming. */
+export const LENGTHS = {
+  name: { min: 1, max: 60 },
+  documentTitle: { min: 3, max: 100 },
+  requestTitle: { min: 3, max: 80 },
+  requestDescription: { min: 10, max: 2000 },
+  requestComment: { min: 1, max: 2000 },
+  postTitle: { min: 3, max: 80 },
+  postBody: { min: 1, max: 2000 },
+  postComment: { min: 1, max: 500 },
+  search: { min: 0, max: 100 },
+} as const satisfies Record<string, LengthLimit>;
+
+export const LIMITS = {
+  pageSize: 20,
+  jsonBytes: 64 * 1024,
+  pdfBytes: 20 * MEGABYTE,
+  photoBytes: 5 * MEGABYTE,
+  photoPixels: 50_000_000,
+  photoLongSide: 2048,
+  photosPerRequest: 4,
+  homePosts: 3,
+  reportsToHide: 3,
+  invitationDays: 14,
+  reopenDays: 14,
+  documentLinkMinutes: 5,
+  writesPerMinute: 120,
+  readsPerMinute: 1200,
+} as const;

@@ -1,0 +1,48 @@
+import { z } from 'zod';
+import { LIMITS } from './limits';
+
+export const REQUEST_STATUSES = ['submitted', 'in_progress', 'waiting_resident', 'resolved', 'cancelled'] as const;
+export const RequestStatus = z.enum(REQUEST_STATUSES, 'Choose a status.');
+export type RequestStatus = z.infer<typeof RequestStatus>;
+
+export const OPEN_STATUSES: readonly RequestStatus[] = ['submitted', 'in_progress', 'waiting_resident'];
+
+/** How a person stands to a request. One person can be all three. */
+export type RequestParty = 'author' | 'household' | 'staff';
+
+/** From, to, and who may make the change. */
+export const STATUS_TABLE: Record<RequestStatus, Partial<Record<RequestStatus, RequestParty>>> = {
+  submitted: { in_progress: 'staff', resolved: 'staff', cancelled: 'author' },
+  in_progress: { waiting_resident: 'staff', resolved: 'staff' },
+  waiting_resident: { in_progress: 'staff' },
+  resolved: { in_progress: 'household' },
+  cancelled: {},
+};
+
+const REOPEN_MS = LIMITS.reopenDays * 24 * 60 * 60 * 1000;
+
+export interface RequestState {
+  status: RequestStatus;
+  /** The latest resolution. */
+  resolved_at: string | null;
+}
+
+export function isOpen(status: RequestStatus): boolean {
+  return OPEN_STATUSES.includes(status);
+}
+
+/** Who may move the request to `to` now, or undefined if nobody may. */
+export function partyFor(request: RequestState, to: RequestStatus, now: Date): RequestParty | undefined {
+  const reopenEnded =
+    request.status === 'resolved' && now.getTime() - Date.parse(request.resolved_at ?? '') > REOPEN_MS;
+  return reopenEnded ? undefined : STATUS_TABLE[request.status][to];
+}
+
+export function nextStatuses(request: RequestState, parties: readonly RequestParty[], now: Date): RequestStatus[] {
+  return REQUEST_STATUSES.filter((to) => parties.some((party) => party === partyFor(request, to, now)));
+}
+
+/** The household's reply ends the wait for it. */
+export function statusAfterComment(status: RequestStatus, parties: readonly RequestParty[]): RequestStatus {
+  return status === 'waiting_resident' && parties.includes('household') ? 'in_progress' : status;
+}
