@@ -1,0 +1,45 @@
+import { once } from 'node:events';
+import { createServer, type RequestListener } from 'node:http';
+import { createRequire } from 'node:module';
+import type { AddressInfo } from 'node:net';
+
+export const LOCAL_PROJECT = 'demo-tenant-resident';
+
+export interface AuthEmulator {
+  /** The settings that make the server use it. */
+  environment: { FIREBASE_PROJECT_ID: string; FIREBASE_AUTH_EMULATOR_HOST: string };
+  /** Takes accounts whose uid the database already knows. */
+  restore(users: { uid: string; email: string }[]): Promise<void>;
+  close(): void;
+}
+
+/**
+ * Runs firebase-tools' Auth emulator inside this process. Its own command would add a hub, update checks and a child
+ * process that can outlive us. The module is not a public one, which is why firebase-tools is pinned.
+ */
+export async function startAuthEmulator(port = 0): Promise<AuthEmulator> {
+  const { createApp } = createRequire(import.meta.url)('firebase-tools/lib/emulator/auth/server') as {
+    createApp(projectId: string): Promise<RequestListener>;
+  };
+  const server = createServer(await createApp(LOCAL_PROJECT)).listen(port, '127.0.0.1');
+  await once(server, 'listening');
+  const host = `127.0.0.1:${(server.address() as AddressInfo).port}`;
+
+  return {
+    environment: { FIREBASE_PROJECT_ID: LOCAL_PROJECT, FIREBASE_AUTH_EMULATOR_HOST: host },
+    async restore(users) {
+      for (const { uid, email } of users) {
+        const answer = await fetch(
+          `http://${host}/identitytoolkit.googleapis.com/v1/projects/${LOCAL_PROJECT}/accounts:batchCreate`,
+          {
+            method: 'POST',
+            headers: { authorization: 'Bearer owner', 'content-type': 'application/json' },
+            body: JSON.stringify({ users: [{ localId: uid, email, emailVerified: true }] }),
+          },
+        );
+        if (!answer.ok) throw new Error(`The Auth emulator refused an account: ${await answer.text()}`);
+      }
+    },
+    close: () => server.close().closeAllConnections(),
+  };
+}

@@ -1,0 +1,138 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+import { Command } from 'commander';
+import { version } from '../../../package.json';
+import { type Database, openDatabase } from '../db/database';
+import type { Db } from '../db/schema';
+import { SQLITE_FILE } from '../db/sqlite';
+import { addStaff, removeStaff } from '../features/buildings/staff';
+import {
+  addBuilding,
+  addUnits,
+  type BuildingSummary,
+  listBuildings,
+  requireBuilding,
+} from '../features/buildings/store';
+import { readSettings, readStorageSettings, type StorageSettings, UsageError } from '../settings';
+import { backUp } from './backup';
+import { option } from './options';
+import { superviseProcess } from './supervise';
+
+interface Options {
+  name: string;
+  street: string;
+  units: string[];
+  building: string;
+  email: string;
+  json?: true;
+}
+
+/** A mistyped DATA_DIR must not give an empty list, or an empty backup. */
+function existingStorage(): StorageSettings {
+  const storage = readStorageSettings(process.env);
+  if (storage.DATABASE_URL || existsSync(join(storage.DATA_DIR, SQLITE_FILE))) return storage;
+  throw new UsageError(`DATA_DIR has no database: ${storage.DATA_DIR}. The add-building and serve commands make one.`);
+}
+
+async function withDatabase<Result>(
+  storage: StorageSettings,
+  use: (database: Database) => Promise<Result>,
+): Promise<Result> {
+  const database = await openDatabase(storage);
+  return use(database).finally(() => database.close());
+}
+
+function changeBuilding<Result>(id: string, change: (db: Db) => Promise<Result>): Promise<Result> {
+  return withDatabase(existingStorage(), (database) =>
+    database.write(async (db) => {
+      await requireBuilding(db, id);
+      return change(db);
+    }),
+  );
+}
+
+function print({ json }: Options, result: unknown, text: string): void {
+  console.log(json ? JSON.stringify(result) : text);
+}
+
+function describe({ id, name, street_line, units, staff }: BuildingSummary): string {
+  const labels = units.map((unit) => unit.label).join(', ');
+  return `${name}, ${street_line}\n  id: ${id}\n  units: ${labels}\n  staff: ${staff.join(', ') || 'none'}`;
+}
+
+function createProgram(assetsDir: string): Command {
+  const program = new Command('tenant-resident')
+    .description('Serves Tenant Resident, and sets up its buildings and staff. Settings come from the environment.')
+    .version(version);
+
+  function command(name: string, description: string, options: (keyof typeof option)[]): Command {
+    return options.reduce(
+      (built, key) => built.addOption(option[key]()),
+      program.command(name).description(description),
+    );
+  }
+
+  command('serve', 'migrate the database, then serve the API and the web app', []).action(async () => {
+    const settings = readSettings(process.env);
+    // Loaded late, which spares the other commands the start-up of Fastify, Firebase and sharp.
+    const { startServer } = await import('../server');
+    const server = await startServer(settings, { assetsDir });
+    superviseProcess(server);
+    console.log(`Tenant Resident ${version} is listening on ${server.url}, with its data in ${settings.DATA_DIR}`);
+  });
+
+  command('add-building', 'add a building with its units', ['name', 'street', 'units', 'json']).action(
+    async (given: Options) => {
+      const building = await withDatabase(readStorageSettings(process.env), (database) =>
+        database.write(async (db) => {
+          const id = await addBuilding(db, given.name, given.street);
+          return { id, units: await addUnits(db, id, given.units) };
+        }),
+      );
+      print(given, building, `Added ${given.name}, with the id ${building.id}`);
+    },
+  );
+
+  command('add-units', 'add units to a building', ['building', 'units', 'json']).action(async (given: Options) => {
+    const units = await changeBuilding(given.building, (db) => addUnits(db, given.building, given.units));
+    print(given, { id: given.building, units }, `Added ${given.units.join(', ')}`);
+  });
+
+  command('add-staff', 'give an address staff rights in a building', ['building', 'email', 'json']).action(
+    async (given: Options) => {
+      const { building, email } = given;
+      await changeBuilding(building, (db) => addStaff(db, building, email));
+      print(given, { building_id: building, email }, `${email} is staff from the next time they open the app.`);
+    },
+  );
+
+  command('remove-staff', 'take those rights away', ['building', 'email', 'json']).action(async (given: Options) => {
+    const { building, email } = given;
+    const removed = await changeBuilding(building, (db) => removeStaff(db, building, email));
+    if (!removed) throw new UsageError(`${email} is not staff of this building.`);
+    print(given, { building_id: building, email }, `${email} is no longer staff of this building.`);
+  });
+
+  command('list', 'show the buildings with their units and staff', ['json']).action(async (given: Options) => {
+    const buildings = await withDatabase(existingStorage(), (database) => listBuildings(database.read));
+    print(given, buildings, buildings.map(describe).join('\n\n') || 'There are no buildings yet.');
+  });
+
+  command('backup', 'write a complete copy of DATA_DIR, also while the server runs', [])
+    .argument('<folder>', 'a new or empty folder')
+    .action(async (folder: string) => {
+      const files = await backUp(existingStorage(), folder);
+      console.log(`Copied the database and ${files} files to ${folder}`);
+    });
+
+  return program;
+}
+
+export async function runCommand(assetsDir: string): Promise<void> {
+  try {
+    await createProgram(assetsDir).parseAsync();
+  } catch (error) {
+    console.error(error instanceof UsageError ? error.message : error);
+    process.exitCode = 1;
+  }
+}

@@ -1,0 +1,4 @@
+export { v7 as newId } from 'uuid';
+
+/** Sorts after every id and sort key, for a descending list that starts at its top. */
+export const AFTER_ALL = '~';

@@ -1,0 +1,101 @@
+import type { DocumentCategory, RequestCategory, RequestStatus } from '@tenant-resident/contract';
+import type { Kysely } from 'kysely';
+
+/** SQLite has no booleans, so both databases store 0 or 1. */
+export type Bit = 0 | 1;
+export const bit = (value: boolean): Bit => (value ? 1 : 0);
+
+// Ids are UUIDv7, so they sort by age. Moments are ISO 8601 text in UTC, which sorts by time.
+export interface Tables {
+  secrets: { name: string; value: string };
+  buildings: { id: string; name: string; street_line: string; board_version: string };
+  units: { id: string; building_id: string; label: string; sort_key: string };
+  users: {
+    id: string;
+    uid: string;
+    email: string;
+    name: string | null;
+    phone: string | null;
+    notify_notices: Bit;
+    notify_requests: Bit;
+    notify_board: Bit;
+    created_at: string;
+  };
+  devices: { token: string; user_id: string };
+  staff_assignments: { id: string; building_id: string; email: string; user_id: string | null };
+  households: { id: string; unit_id: string; closed_at: string | null };
+  tenancies: { id: string; user_id: string; household_id: string; unit_id: string; start_date: string; active: Bit };
+  invitations: {
+    id: string;
+    email: string;
+    building_id: string;
+    unit_id: string;
+    household_id: string;
+    status: 'pending' | 'accepted' | 'revoked';
+    accepted_by: string | null;
+    expires_at: string;
+  };
+  documents: {
+    id: string;
+    building_id: string;
+    household_id: string | null;
+    title: string;
+    search_title: string;
+    category: DocumentCategory;
+    sort_key: string;
+    file_key: string;
+    size_bytes: number;
+    mime: string;
+    uploaded_by: string | null;
+    created_at: string;
+  };
+  requests: {
+    id: string;
+    building_id: string;
+    household_id: string;
+    created_by: string | null;
+    category: RequestCategory;
+    title: string;
+    description: string;
+    access_allowed: Bit;
+    status: RequestStatus;
+    created_at: string;
+    updated_at: string;
+    resolved_at: string | null;
+  };
+  request_photos: { file_key: string; request_id: string; position: number };
+  request_events: {
+    id: string;
+    request_id: string;
+    position: number;
+    author_id: string | null;
+    by_staff: Bit;
+    kind: 'status_change' | 'comment';
+    from_status: RequestStatus | null;
+    to_status: RequestStatus | null;
+    text: string | null;
+    created_at: string;
+  };
+  posts: {
+    id: string;
+    building_id: string;
+    author_id: string | null;
+    title: string;
+    body: string;
+    photo_key: string | null;
+    is_notice: Bit;
+    pinned_until: string | null;
+    hidden: Bit;
+    report_count: number;
+    comment_count: number;
+    created_at: string;
+    edited_at: string | null;
+  };
+  comments: { id: string; post_id: string; author_id: string; text: string; created_at: string };
+  reports: { post_id: string; reporter_id: string; created_at: string };
+  idempotency_keys: { user_id: string; key: string; fingerprint: string; record_id: string };
+  jobs: { id: string; kind: string; payload: string; attempts: number; due_at: string };
+}
+
+/** A connection or a transaction. */
+export type Db = Kysely<Tables>;

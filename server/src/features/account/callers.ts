@@ -1,0 +1,66 @@
+import { sql } from 'kysely';
+import type { Caller, Place } from '../../access';
+import { compiled } from '../../db/compiled';
+import type { Db } from '../../db/schema';
+
+const BUILDING_COLUMNS = ['users.id as user_id', 'b.id', 'b.name', 'b.street_line', 'b.board_version'] as const;
+const none = sql<string | null>`null`;
+
+/** Runs on every call, so that a lost right is lost at once. */
+function findCallerBy(column: 'users.uid' | 'users.id'): (db: Db, key: string) => Promise<Caller | null> {
+  const standings = compiled((db, { key }: { key: string }) =>
+    db
+      .selectFrom('users')
+      .innerJoin('staff_assignments as s', 's.user_id', 'users.id')
+      .innerJoin('buildings as b', 'b.id', 's.building_id')
+      .select([
+        ...BUILDING_COLUMNS,
+        none.as('tenancy_id'),
+        none.as('household_id'),
+        none.as('unit_id'),
+        none.as('label'),
+      ])
+      .where(column, '=', key)
+      .unionAll(
+        db
+          .selectFrom('users')
+          .innerJoin('tenancies as t', (join) =>
+            join.onRef('t.user_id', '=', 'users.id').on('t.active', '=', sql.lit(1)),
+          )
+          .innerJoin('units', 'units.id', 't.unit_id')
+          .innerJoin('buildings as b', 'b.id', 'units.building_id')
+          .select([...BUILDING_COLUMNS, 't.id as tenancy_id', 't.household_id', 't.unit_id', 'units.label'])
+          .where(column, '=', key),
+      ),
+  );
+
+  return async (db, key) => {
+    const rows = await standings(db, { key });
+    if (!rows[0]) return null;
+
+    const places = new Map<string, Place>();
+    for (const { id, name, street_line, board_version, tenancy_id, household_id, unit_id, label } of rows) {
+      const place = places.get(id) ?? {
+        building: { id, name, street_line },
+        boardVersion: board_version,
+        staff: false,
+        home: null,
+      };
+      if (tenancy_id && household_id && unit_id && label) {
+        place.home = {
+          tenancyId: tenancy_id,
+          householdId: household_id,
+          unit: { id: unit_id, building_id: id, label },
+        };
+      } else {
+        place.staff = true;
+      }
+      places.set(id, place);
+    }
+    const homeFirst = (a: Place, b: Place): number => (a.home || (!b.home && a.building.id < b.building.id) ? -1 : 1);
+    return { userId: rows[0].user_id, places: [...places.values()].sort(homeFirst) };
+  };
+}
+
+export const callerByUid = findCallerBy('users.uid');
+export const callerById = findCallerBy('users.id');

@@ -1,0 +1,60 @@
+import { requireCaller } from '../../access';
+import { SECOND } from '../../adapters/clock';
+import { type Bit, bit } from '../../db/schema';
+import type { Handlers } from '../../http/call';
+import type { Services } from '../../services';
+import { touchBoardsOf } from '../board/store';
+import { addDevice, dropDevice } from '../push/store';
+import { callerByUid } from './callers';
+import { deleteAccount } from './deletion';
+import { linkIdentity } from './signIn';
+import { profileOf } from './store';
+
+const bitIfGiven = (value: boolean | undefined): Bit | undefined => (value === undefined ? undefined : bit(value));
+
+export function accountRoutes({
+  database,
+  jobs,
+}: Services): Handlers<'createSession' | 'getMe' | 'updateMe' | 'deleteMe'> {
+  return {
+    async createSession({ identity, now }) {
+      await linkIdentity(database, identity, now);
+      const caller = requireCaller(await callerByUid(database.read, identity.uid));
+      const homePlace = caller.places.find((place) => place.home);
+      return {
+        user: await profileOf(database.read, caller),
+        tenancy_id: homePlace?.home?.tenancyId ?? null,
+        unit: homePlace?.home?.unit ?? null,
+        building: homePlace?.building ?? null,
+        staff_buildings: caller.places.filter((place) => place.staff).map((place) => place.building),
+      };
+    },
+
+    getMe: ({ db, caller }) => profileOf(db, caller),
+
+    updateMe: ({ body, write }) =>
+      write(async ({ db, caller }) => {
+        const change = {
+          name: body.name,
+          phone: body.phone,
+          notify_notices: bitIfGiven(body.notify_notices),
+          notify_requests: bitIfGiven(body.notify_requests),
+          notify_board: bitIfGiven(body.notify_board),
+        };
+        if (Object.values(change).some((value) => value !== undefined)) {
+          await db.updateTable('users').set(change).where('id', '=', caller.userId).execute();
+        }
+        if (body.name) await touchBoardsOf(db, caller.userId);
+        if (body.drop_push_token) await dropDevice(db, caller.userId, body.drop_push_token);
+        if (body.push_token === null) await dropDevice(db, caller.userId);
+        if (body.push_token) await addDevice(db, caller.userId, body.push_token);
+        return profileOf(db, caller);
+      }),
+
+    async deleteMe({ identity, now }) {
+      await database.write((db) => deleteAccount(db, identity, now));
+      // A sign-in right after this should meet a new Firebase user, not one that is about to go.
+      await jobs.settle(2 * SECOND);
+    },
+  };
+}

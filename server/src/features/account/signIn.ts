@@ -1,0 +1,60 @@
+import { cleanText, LENGTHS, line } from '@tenant-resident/contract';
+import type { Identity } from '../../adapters/identity';
+import type { Database } from '../../db/database';
+import { newId } from '../../db/ids';
+import type { Db } from '../../db/schema';
+import { claimAssignments, hasUnclaimedAssignment } from '../buildings/staff';
+import { acceptInvitation, findUsableInvitation, type InvitationRow } from '../households/invitations';
+import { dequeue } from '../jobs/queue';
+import { callerByUid } from './callers';
+import { deletionJobId } from './deletion';
+import { findUserByUid, type UserRow } from './store';
+
+const Name = line(LENGTHS.name);
+
+/** Some providers put the address in place of a missing name, and names are shown on the board. */
+function providedName({ name }: Identity): string | null {
+  if (!name || name.includes('@')) return null;
+  return Name.safeParse(Array.from(cleanText(name)).slice(0, LENGTHS.name.max).join('')).data ?? null;
+}
+
+interface Waiting {
+  user: UserRow | undefined;
+  invitation: InvitationRow | undefined;
+}
+
+async function findWaiting(db: Db, uid: string, email: string, now: Date): Promise<Waiting | undefined> {
+  const user = await findUserByUid(db, uid);
+  const usable = await findUsableInvitation(db, email, now);
+  const invitation = usable && !(await callerByUid(db, uid))?.places[0]?.home ? usable : undefined;
+  const addressChanged = user !== undefined && user.email !== email;
+  return invitation || addressChanged || (await hasUnclaimedAssignment(db, email)) ? { user, invitation } : undefined;
+}
+
+/** Links what waits for the identity's verified address. If nothing does, nothing is stored. */
+export async function linkIdentity(database: Database, identity: Identity, now: Date): Promise<void> {
+  const { uid, verifiedEmail: email } = identity;
+  // Most sign-ins change nothing, and need not queue for the write lock.
+  if (!email || !(await findWaiting(database.read, uid, email, now))) return;
+
+  await database.write(async (db) => {
+    const waiting = await findWaiting(db, uid, email, now);
+    if (!waiting) return;
+
+    const id = waiting.user?.id ?? newId();
+    if (waiting.user) {
+      await db.updateTable('users').set({ email }).where('id', '=', id).execute();
+    } else {
+      const toggles = { notify_notices: 1, notify_requests: 1, notify_board: 1 } as const;
+      const profile = { email, name: providedName(identity), phone: null, ...toggles };
+      await db
+        .insertInto('users')
+        .values({ id, uid, ...profile, created_at: now.toISOString() })
+        .execute();
+      // An earlier account's deletion may still be retrying, and would lock this one out.
+      await dequeue(db, deletionJobId(uid));
+    }
+    await claimAssignments(db, email, id);
+    if (waiting.invitation) await acceptInvitation(db, waiting.invitation, id, now);
+  });
+}

@@ -1,0 +1,103 @@
+import { LIMITS, type NewPost, type PostChange } from '@tenant-resident/contract';
+import { placeToPublishIn, requirePostAuthor, requireStaffOf } from '../../access';
+import { thumbnailKey } from '../../adapters/files';
+import { newId } from '../../db/ids';
+import { bit } from '../../db/schema';
+import type { View } from '../../http/call';
+import { ApiError } from '../../http/errors';
+import { removeFilesAfterCommit } from '../files/storage';
+import type { Announce } from '../push/announce';
+import { hasReported, type PostRow, touchBoard, updatePost } from './store';
+
+const onlyNoticesArePinned = (): ApiError => ApiError.invalid({ pinned_until: 'Only a notice can be pinned.' });
+
+async function removePhoto(view: View, { photo_key }: PostRow): Promise<void> {
+  if (photo_key) await removeFilesAfterCommit(view, [photo_key, thumbnailKey(photo_key)]);
+}
+
+function announceNotice(view: View, post: { id: string; building_id: string }, announce: Announce): Promise<void> {
+  return announce(view, { type: 'notice', id: post.id }, 'notice', { residents_of: post.building_id });
+}
+
+export async function publishPost(
+  view: View,
+  body: NewPost,
+  photoKey: string | undefined,
+  announce: Announce,
+): Promise<string> {
+  const { db, caller, now } = view;
+  const place = placeToPublishIn(caller, body.building_id, body.is_notice || body.pinned_until ? 'staff' : 'member');
+  if (body.pinned_until && !body.is_notice) throw onlyNoticesArePinned();
+
+  const post = { id: newId(), building_id: place.building.id };
+  await db
+    .insertInto('posts')
+    .values({
+      ...post,
+      author_id: caller.userId,
+      title: body.title,
+      body: body.body,
+      photo_key: photoKey ?? null,
+      is_notice: bit(body.is_notice),
+      pinned_until: body.pinned_until ?? null,
+      hidden: 0,
+      report_count: 0,
+      comment_count: 0,
+      created_at: now.toISOString(),
+      edited_at: null,
+    })
+    .execute();
+  await touchBoard(db, post.building_id);
+  if (body.is_notice) await announceNotice(view, post, announce);
+  return post.id;
+}
+
+export async function editPost(
+  view: View,
+  post: PostRow,
+  change: Omit<PostChange, 'hidden'>,
+  photoKey: string | undefined,
+  announce: Announce,
+): Promise<void> {
+  requirePostAuthor(view.caller, post);
+  if (change.is_notice || change.pinned_until) requireStaffOf(view.caller, post);
+  const isNotice = change.is_notice ?? post.is_notice === 1;
+  if (change.pinned_until && !isNotice) throw onlyNoticesArePinned();
+
+  const pinnedUntil = change.pinned_until === undefined ? post.pinned_until : change.pinned_until;
+  const photo_key = photoKey ?? (change.remove_photo ? null : post.photo_key);
+  await updatePost(view.db, post, {
+    title: change.title,
+    body: change.body,
+    photo_key,
+    is_notice: bit(isNotice),
+    pinned_until: isNotice ? pinnedUntil : null,
+    edited_at: view.now.toISOString(),
+  });
+  if (photo_key !== post.photo_key) await removePhoto(view, post);
+  if (isNotice && !post.is_notice && !post.hidden) await announceNotice(view, post, announce);
+}
+
+export async function moderatePost({ db, caller }: View, post: PostRow, hidden: boolean): Promise<void> {
+  requireStaffOf(caller, post);
+  // The reports themselves stay, so the same people cannot hide the post again.
+  await updatePost(db, post, hidden ? { hidden: 1 } : { hidden: 0, report_count: 0 });
+}
+
+export async function deletePost(view: View, post: PostRow): Promise<void> {
+  requirePostAuthor(view.caller, post);
+  await view.db.deleteFrom('posts').where('id', '=', post.id).execute();
+  await touchBoard(view.db, post.building_id);
+  await removePhoto(view, post);
+}
+
+export async function reportPost({ db, caller, now }: View, post: PostRow): Promise<void> {
+  if (await hasReported(db, post.id, caller.userId)) return;
+  await db
+    .insertInto('reports')
+    .values({ post_id: post.id, reporter_id: caller.userId, created_at: now.toISOString() })
+    .execute();
+  const report_count = post.report_count + 1;
+  const hides = !post.is_notice && report_count >= LIMITS.reportsToHide;
+  await updatePost(db, post, { report_count, hidden: hides ? 1 : post.hidden });
+}

@@ -1,0 +1,110 @@
+import type { Post } from '@tenant-resident/contract';
+import { sql } from 'kysely';
+import { compiled } from '../../db/compiled';
+import { newId } from '../../db/ids';
+import type { Db, Tables } from '../../db/schema';
+import { PAGE_ROWS } from '../../http/paging';
+import { authorName } from '../account/store';
+import type { Links } from '../files/links';
+
+export type PostRow = Tables['posts'] & { name: string | null };
+
+interface Slice {
+  buildingId: string;
+  before: string;
+}
+type TimedSlice = Slice & { now: string };
+
+const posts = (db: Db) =>
+  db.selectFrom('posts as p').leftJoin('users', 'users.id', 'p.author_id').selectAll('p').select('users.name');
+
+const newestFirst = (db: Db, { buildingId, before }: Slice) =>
+  posts(db)
+    .where('p.building_id', '=', buildingId)
+    .where('p.id', '<', before)
+    .orderBy('p.id', 'desc')
+    .limit(sql.lit(PAGE_ROWS));
+
+const pinnedAt = (now: string) =>
+  sql<boolean>`(p.is_notice = 1 and (p.pinned_until is null or p.pinned_until >= ${now}))`;
+
+export const pinnedPosts = compiled((db, slice: TimedSlice) =>
+  newestFirst(db, slice).where('p.hidden', '=', sql.lit(0)).where(pinnedAt(slice.now)),
+);
+
+export const unpinnedPosts = compiled((db, slice: TimedSlice) =>
+  newestFirst(db, slice)
+    .where('p.hidden', '=', sql.lit(0))
+    .where(sql<boolean>`not ${pinnedAt(slice.now)}`),
+);
+
+export const postsToReview = compiled((db, slice: Slice) =>
+  newestFirst(db, slice).where(sql<boolean>`(p.hidden = 1 or p.report_count > 0)`),
+);
+
+const byId = compiled((db, { id }: { id: string }) => posts(db).where('p.id', '=', id));
+const byPhoto = compiled((db, { key }: { key: string }) => posts(db).where('p.photo_key', '=', key));
+const reports = compiled((db, { postId, userId }: { postId: string; userId: string }) =>
+  db.selectFrom('reports').select('post_id').where('post_id', '=', postId).where('reporter_id', '=', userId),
+);
+
+export async function findPost(db: Db, id: string): Promise<PostRow | undefined> {
+  return (await byId(db, { id }))[0];
+}
+
+export async function findPostByPhoto(db: Db, key: string): Promise<PostRow | undefined> {
+  return (await byPhoto(db, { key }))[0];
+}
+
+export async function hasReported(db: Db, postId: string, userId: string): Promise<boolean> {
+  return (await reports(db, { postId, userId })).length > 0;
+}
+
+/** Every write that changes what a feed shows must call this: it is what outdates the feed's copy in memory. */
+export async function touchBoard(db: Db, buildingId: string): Promise<void> {
+  await db.updateTable('buildings').set({ board_version: newId() }).where('id', '=', buildingId).execute();
+}
+
+/** Touches each board on which the user has a post or a comment. */
+export async function touchBoardsOf(db: Db, userId: string): Promise<void> {
+  const boards = db
+    .selectFrom('posts')
+    .select('building_id')
+    .where('author_id', '=', userId)
+    .union(
+      db
+        .selectFrom('comments')
+        .innerJoin('posts', 'posts.id', 'comments.post_id')
+        .select('building_id')
+        .where('comments.author_id', '=', userId),
+    );
+  await db.updateTable('buildings').set({ board_version: newId() }).where('id', 'in', boards).execute();
+}
+
+export async function updatePost(db: Db, post: PostRow, change: Partial<Tables['posts']>): Promise<void> {
+  await db.updateTable('posts').set(change).where('id', '=', post.id).execute();
+  await touchBoard(db, post.building_id);
+}
+
+export function isPinned(row: PostRow, now: string): boolean {
+  return row.is_notice === 1 && (row.pinned_until === null || row.pinned_until >= now);
+}
+
+export function presentPost(row: PostRow, links: Links, now: string): Post {
+  return {
+    id: row.id,
+    building_id: row.building_id,
+    author_id: row.author_id,
+    author_name: authorName(row.author_id, row.name, row.is_notice === 1),
+    title: row.title,
+    body: row.body,
+    photo: row.photo_key ? links.photo('post-photos', row.photo_key) : null,
+    is_notice: row.is_notice === 1,
+    pinned: isPinned(row, now),
+    pinned_until: row.pinned_until,
+    hidden: row.hidden === 1,
+    comment_count: row.comment_count,
+    created_at: row.created_at,
+    edited_at: row.edited_at,
+  };
+}

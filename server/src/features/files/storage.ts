@@ -1,0 +1,104 @@
+import { randomUUID } from 'node:crypto';
+import { LIMITS } from '@tenant-resident/contract';
+import { after, HOUR } from '../../adapters/clock';
+import { type FileStore, type StagedFile, thumbnailKey } from '../../adapters/files';
+import { preparePhoto } from '../../adapters/photos';
+import { newId } from '../../db/ids';
+import type { Db } from '../../db/schema';
+import type { View } from '../../http/call';
+import { ApiError } from '../../http/errors';
+import type { Services } from '../../services';
+import { dequeue, enqueue, type JobHandlers } from '../jobs/queue';
+
+/** Call it in the transaction that stores the records. Files that are not kept are removed. */
+export type Keep = (db: Db) => Promise<void>;
+
+export function fileJobs(files: FileStore): JobHandlers {
+  return {
+    async remove_files({ keys }) {
+      for (const key of keys) await files.remove(key);
+    },
+  };
+}
+
+export function removeFilesAfterCommit({ db, now }: View, keys: string[]): Promise<void> {
+  return enqueue(db, [{ kind: 'remove_files', payload: { keys } }], now);
+}
+
+/**
+ * Puts files in place before the records that name them. Their removal is queued first, and `keep` withdraws it, so
+ * whenever the process dies, no record lacks its file and no file stays without a record.
+ */
+async function withFiles<Result>(
+  { database, files, clock }: Services,
+  contents: Map<string, StagedFile | Buffer>,
+  save: (keep: Keep) => Promise<Result>,
+): Promise<Result> {
+  if (contents.size === 0) return save(() => Promise.resolve());
+
+  const id = newId();
+  const keys = [...contents.keys()];
+  await database.write((db) => enqueue(db, [{ id, kind: 'remove_files', payload: { keys } }], after(clock(), HOUR)));
+
+  async function removeUnlessKept(): Promise<void> {
+    // Only the database knows whether a commit that reported an error went through.
+    await database.write(async (db) => {
+      if (await dequeue(db, id)) for (const key of keys) await files.remove(key);
+    });
+  }
+
+  let keeping = false;
+  let kept = false;
+  try {
+    for (const [key, content] of contents) {
+      const staged = Buffer.isBuffer(content) ? await files.stage([content]) : content;
+      await files.put(key, staged).catch(async (error: unknown) => {
+        await files.discard(staged);
+        throw error;
+      });
+    }
+    const result = await save(async (db) => {
+      if (!(await dequeue(db, id))) throw new Error('The files were cleared before their record was stored');
+      keeping = true;
+    });
+    kept = keeping;
+    return result;
+  } finally {
+    // If this fails too, the queued removal does it later.
+    if (!kept) await removeUnlessKept().catch(() => undefined);
+  }
+}
+
+export async function withPdf<Result>(
+  services: Services,
+  upload: StagedFile,
+  save: (key: string, keep: Keep) => Promise<Result>,
+): Promise<Result> {
+  // Readers accept the header anywhere in the first kilobyte, and some scanners make use of that.
+  const start = await services.files.readStart(upload, 1024);
+  if (!/%PDF-\d/.test(start.toString('latin1'))) throw ApiError.invalid({ file: 'This file is not a PDF.' });
+
+  const key = randomUUID();
+  return withFiles(services, new Map([[key, upload]]), (keep) => save(key, keep));
+}
+
+export async function withPhotos<Result>(
+  services: Services,
+  field: string,
+  uploads: StagedFile[],
+  save: (keys: string[], keep: Keep) => Promise<Result>,
+): Promise<Result> {
+  const contents = new Map<string, Buffer>();
+  const keys = (await Promise.all(uploads.map((upload) => preparePhoto(upload.path)))).map((photo, index) => {
+    const which = uploads.length > 1 ? `Photo ${index + 1}` : 'The photo';
+    if (photo === 'unreadable') throw ApiError.invalid({ [field]: `${which} is not a whole JPEG or PNG.` });
+    if (photo === 'too_many_pixels') {
+      const message = `${which} has more than ${LIMITS.photoPixels / 1e6} megapixels.`;
+      throw new ApiError('too_large', message, { [field]: message });
+    }
+    const key = randomUUID();
+    contents.set(key, photo.full).set(thumbnailKey(key), photo.thumbnail);
+    return key;
+  });
+  return withFiles(services, contents, (keep) => save(keys, keep));
+}

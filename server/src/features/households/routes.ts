@@ -1,0 +1,31 @@
+import { chosenStaffPlace, managedInvitation, managedTenancy, managedUnit } from '../../access';
+import type { Handlers } from '../../http/call';
+import { invite, revokeInvitation } from './invitations';
+import { endTenancy } from './lifecycle';
+import { findActiveTenancy, findInvitation, findUnit, listInvitations, listUnits, presentInvitation } from './store';
+
+export const householdRoutes: Handlers<
+  'listUnits' | 'endTenancy' | 'listInvitations' | 'createInvitation' | 'revokeInvitation'
+> = {
+  listUnits: ({ db, caller, query, now }) =>
+    listUnits(db, chosenStaffPlace(caller, query.building_id).building.id, query.cursor, now.toISOString()),
+
+  listInvitations: ({ db, caller, query, now }) =>
+    listInvitations(db, chosenStaffPlace(caller, query.building_id).building.id, query.cursor, now.toISOString()),
+
+  createInvitation: ({ body, write }) =>
+    write(async ({ db, caller, now }) => {
+      const unit = managedUnit(caller, await findUnit(db, body.unit_id));
+      return presentInvitation({ ...(await invite(db, unit, body, now)), unit_label: unit.label }, now.toISOString());
+    }),
+
+  revokeInvitation: ({ params, write }) =>
+    write(async ({ db, caller, now }) =>
+      revokeInvitation(db, managedInvitation(caller, await findInvitation(db, params.id)), now),
+    ),
+
+  endTenancy: ({ params, write }) =>
+    write(async ({ db, caller, now }) =>
+      endTenancy(db, managedTenancy(caller, await findActiveTenancy(db, params.id)), now),
+    ),
+};

@@ -1,0 +1,130 @@
+import type { Invitation, Page, Unit, UnitRoster } from '@tenant-resident/contract';
+import { sql } from 'kysely';
+import { compiled } from '../../db/compiled';
+import { AFTER_ALL } from '../../db/ids';
+import type { Db } from '../../db/schema';
+import { PAGE_ROWS, readCursor, toPage } from '../../http/paging';
+import type { InvitationRow } from './invitations';
+
+type InvitationFacts = Omit<Invitation, 'expired'>;
+
+interface UnitRange {
+  buildingId: string;
+  after: string;
+  last: string;
+}
+
+const INVITATION_COLUMNS = [
+  'i.id',
+  'i.email',
+  'i.unit_id',
+  'units.label as unit_label',
+  'i.status',
+  'i.expires_at',
+] as const;
+const UNIT_POSITION = /^unit:[^\0]+$/;
+
+export function presentInvitation(row: InvitationFacts, now: string): Invitation {
+  const { id, email, unit_id, unit_label, status, expires_at } = row;
+  return { id, email, unit_id, unit_label, status, expires_at, expired: status === 'pending' && expires_at <= now };
+}
+
+export function findUnit(db: Db, id: string): Promise<Unit | undefined> {
+  return db.selectFrom('units').select(['id', 'building_id', 'label']).where('id', '=', id).executeTakeFirst();
+}
+
+export function findInvitation(db: Db, id: string): Promise<InvitationRow | undefined> {
+  return db.selectFrom('invitations').selectAll().where('id', '=', id).executeTakeFirst();
+}
+
+export function findActiveTenancy(
+  db: Db,
+  id: string,
+): Promise<{ id: string; user_id: string; unit_id: string; building_id: string } | undefined> {
+  return db
+    .selectFrom('tenancies')
+    .innerJoin('units', 'units.id', 'tenancies.unit_id')
+    .select(['tenancies.id', 'user_id', 'unit_id', 'building_id'])
+    .where('tenancies.id', '=', id)
+    .where('active', '=', 1)
+    .executeTakeFirst();
+}
+
+const invitationsBefore = compiled((db, { buildingId, before }: { buildingId: string; before: string }) =>
+  db
+    .selectFrom('invitations as i')
+    .innerJoin('units', 'units.id', 'i.unit_id')
+    .select(INVITATION_COLUMNS)
+    .where('i.building_id', '=', buildingId)
+    .where('i.id', '<', before)
+    .orderBy('i.id', 'desc')
+    .limit(sql.lit(PAGE_ROWS)),
+);
+
+export async function listInvitations(
+  db: Db,
+  buildingId: string,
+  cursor: string | undefined,
+  now: string,
+): Promise<Page<Invitation>> {
+  const rows = await invitationsBefore(db, { buildingId, before: readCursor(cursor) ?? AFTER_ALL });
+  return toPage(rows, (row) => presentInvitation(row, now));
+}
+
+const unitsAfter = compiled((db, { buildingId, after }: Omit<UnitRange, 'last'>) =>
+  db
+    .selectFrom('units')
+    .select(['id', 'label', 'sort_key'])
+    .where('building_id', '=', buildingId)
+    .where('sort_key', '>', after)
+    .orderBy('sort_key')
+    .limit(sql.lit(PAGE_ROWS)),
+);
+
+const unitsIn = (db: Db, { buildingId, after, last }: UnitRange) =>
+  db
+    .selectFrom('units')
+    .where('units.building_id', '=', buildingId)
+    .where('sort_key', '>', after)
+    .where('sort_key', '<=', last);
+
+const residentsIn = compiled((db, range: UnitRange) =>
+  unitsIn(db, range)
+    .innerJoin('tenancies as t', (join) => join.onRef('t.unit_id', '=', 'units.id').on('t.active', '=', sql.lit(1)))
+    .innerJoin('users', 'users.id', 't.user_id')
+    .select(['t.unit_id', 't.id as tenancy_id', 'users.name', 'users.email', 'users.phone'])
+    .orderBy('t.id'),
+);
+
+const inviteesIn = compiled((db, range: UnitRange) =>
+  unitsIn(db, range)
+    .innerJoin('invitations as i', (join) =>
+      join.onRef('i.unit_id', '=', 'units.id').on('i.status', '=', sql.lit('pending')),
+    )
+    .select(INVITATION_COLUMNS)
+    .orderBy('i.id'),
+);
+
+export async function listUnits(
+  db: Db,
+  buildingId: string,
+  cursor: string | undefined,
+  now: string,
+): Promise<Page<UnitRoster>> {
+  const after = readCursor(cursor, UNIT_POSITION)?.slice('unit:'.length) ?? '';
+  const units = await unitsAfter(db, { buildingId, after });
+  const page = toPage(
+    units,
+    ({ id, label }): UnitRoster => ({ id, building_id: buildingId, label, residents: [], invitations: [] }),
+    (unit) => `unit:${unit.sort_key}`,
+  );
+
+  const rosters = new Map(page.items.map((roster) => [roster.id, roster]));
+  const range = { buildingId, after, last: units[page.items.length - 1]?.sort_key ?? '' };
+  for (const { unit_id, tenancy_id, name, email, phone } of await residentsIn(db, range)) {
+    rosters.get(unit_id)?.residents.push({ tenancy_id, name, email, phone });
+  }
+  for (const row of await inviteesIn(db, range))
+    rosters.get(row.unit_id)?.invitations.push(presentInvitation(row, now));
+  return page;
+}

@@ -1,0 +1,35 @@
+import type { RouteBody, RouteName, RouteParams, RouteQuery, RouteResponse, routes } from '@tenant-resident/contract';
+import type { Caller } from '../access';
+import type { StagedFile } from '../adapters/files';
+import type { Identity } from '../adapters/identity';
+import type { Db } from '../db/schema';
+import type { Links } from '../features/files/links';
+import type { Idempotency } from './idempotency';
+
+/** What is needed to show records to one caller. */
+export interface View {
+  db: Db;
+  caller: Caller;
+  links: Links;
+  now: Date;
+}
+
+export interface MemberCall<Name extends RouteName> extends View {
+  params: RouteParams<Name>;
+  query: RouteQuery<Name>;
+  body: RouteBody<Name>;
+  uploads: StagedFile[];
+  idempotency: Idempotency | undefined;
+  /** Runs `work` in a transaction, with the caller's rights as they stand there: an upload can outlast them. */
+  write<Result>(work: (view: View) => Promise<Result>): Promise<Result>;
+}
+
+export type Call<Name extends RouteName> = (typeof routes)[Name] extends { auth: 'none' }
+  ? unknown
+  : (typeof routes)[Name] extends { auth: 'token' }
+    ? { identity: Identity; now: Date }
+    : MemberCall<Name>;
+
+export type Handlers<Names extends RouteName> = {
+  [Name in Names]: (call: Call<Name>) => Promise<RouteResponse<Name> extends undefined ? void : RouteResponse<Name>>;
+};

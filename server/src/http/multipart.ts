@@ -1,0 +1,68 @@
+import type { Multipart } from '@fastify/multipart';
+import { errorCode, type FileField, LIMITS } from '@tenant-resident/contract';
+import type { FastifyRequest } from 'fastify';
+import type { FileStore, StagedFile } from '../adapters/files';
+import { ApiError, bodyTooLarge } from './errors';
+
+const MAX_BYTES = { pdf: LIMITS.pdfBytes, photo: LIMITS.photoBytes };
+const MAX_PARTS = 20;
+
+function fileTooLarge({ kind, name }: FileField): ApiError {
+  const message = `A ${kind === 'pdf' ? 'PDF' : 'photo'} can be at most ${MAX_BYTES[kind] / 1024 / 1024} MB.`;
+  return new ApiError('too_large', message, { [name]: message });
+}
+
+function asRefusal(error: unknown, field: FileField): unknown {
+  const isDiskFault = (error as NodeJS.ErrnoException).syscall !== undefined;
+  if (error instanceof ApiError || isDiskFault) return error;
+  if (errorCode(error) === 'FST_REQ_FILE_TOO_LARGE') return fileTooLarge(field);
+  return new ApiError('bad_request', `The multipart body cannot be read: ${(error as Error).message}`);
+}
+
+/** Returns the text fields, and streams the files to the disk. The caller discards `uploads`, also after a throw. */
+export async function readMultipart(
+  request: FastifyRequest,
+  field: FileField,
+  files: FileStore,
+  uploads: StagedFile[],
+): Promise<Record<string, unknown>> {
+  const fileSize = MAX_BYTES[field.kind];
+  // One photo too many should hear that, and not that the photos are too large.
+  const maxBodyBytes = field.max * fileSize + (field.kind === 'photo' ? fileSize : 0) + LIMITS.jsonBytes;
+  if (Number(request.headers['content-length']) > maxBodyBytes) throw fileTooLarge(field);
+
+  const fields = new Map<string, unknown>();
+  const refuse = (name: string, message: string): ApiError => ApiError.invalid({ [name]: message });
+
+  async function take(part: Multipart): Promise<void> {
+    if (part.type === 'field') {
+      if (part.valueTruncated) throw bodyTooLarge();
+      if (part.fieldname === field.name && part.value !== '') throw refuse(field.name, 'Send this as a file.');
+      if (fields.has(part.fieldname)) throw refuse(part.fieldname, 'Send this field once.');
+      if (part.fieldname !== field.name) fields.set(part.fieldname, part.value);
+      return;
+    }
+    if (part.fieldname !== field.name) throw refuse(part.fieldname, `Send files in the field "${field.name}".`);
+    if (uploads.length === field.max) throw refuse(field.name, `Add at most ${field.max}.`);
+
+    const { file } = part;
+    // The parser would read on to the end of an oversized file.
+    const stop = (): void => void file.destroy(fileTooLarge(field));
+    if (file.truncated) throw fileTooLarge(field);
+    file.once('limit', stop).on('error', () => undefined);
+    const staged = await files.stage(file);
+    // A browser sends an untouched file input as an empty part without a name.
+    if (staged.size === 0 && !part.filename) await files.discard(staged);
+    else uploads.push(staged);
+  }
+
+  try {
+    const limits = { fileSize, fieldSize: LIMITS.jsonBytes, parts: MAX_PARTS };
+    for await (const part of request.parts({ limits })) await take(part);
+  } catch (error) {
+    // Many clients read no answer until they have sent everything.
+    request.raw.unpipe().resume();
+    throw asRefusal(error, field);
+  }
+  return Object.fromEntries(fields);
+}

@@ -1,0 +1,86 @@
+import { resolve } from 'node:path';
+import { z } from 'zod';
+
+/** A mistake of the operator's. The command prints its message, without a stack. */
+export class UsageError extends Error {}
+
+const httpUrl = z.url({ protocol: /^https?$/, error: 'must be an http or https address' });
+const required = (what: string): z.ZodString => z.string(`is missing: ${what}`);
+const PORT_MESSAGE = 'must be a number from 0 to 65535';
+
+const StorageVariables = z.object({
+  DATA_DIR: z
+    .string()
+    .default('data')
+    .transform((folder) => resolve(folder)),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
+    .optional(),
+});
+
+const LOOPBACK_HOST = /^(localhost|127(\.\d{1,3}){3}|::1)$/;
+
+const ServerVariables = StorageVariables.extend({
+  PORT: z.coerce.number(PORT_MESSAGE).int(PORT_MESSAGE).min(0, PORT_MESSAGE).max(65535, PORT_MESSAGE).default(8080),
+  HOST: z.string().default('127.0.0.1'),
+  PUBLIC_URL: httpUrl
+    .regex(/^[^/]+\/\/[^/?#]+\/?$/, 'must have no path, as in https://homes.example.org')
+    .transform((url) => new URL(url).origin)
+    .optional(),
+  FIREBASE_PROJECT_ID: required("the Firebase project's id").regex(/^[a-z][a-z0-9-]+$/, 'is not a project id'),
+  FIREBASE_WEB_API_KEY: z.string().optional(),
+  FIREBASE_AUTH_DOMAIN: z.hostname('must be a host name, without https://').optional(),
+  FIREBASE_AUTH_EMULATOR_HOST: z
+    .string()
+    .regex(/^[^/]+:\d+$/, 'must be host:port')
+    .optional(),
+  GOOGLE_APPLICATION_CREDENTIALS: z.string().optional(),
+  SIGN_IN_PROVIDER: z
+    .string()
+    .regex(/^([a-z]+\.com|oidc\.[\w-]+)$/, 'must be a provider id, such as google.com or oidc.example')
+    .refine(
+      (id) => !['apple.com', 'facebook.com'].includes(id),
+      "names a provider that Firebase's sign-in flow on iOS refuses",
+    )
+    .default('google.com'),
+  BUGSNAG_API_KEY: z
+    .string()
+    .regex(/^[0-9a-f]{32}$/i, 'must be 32 hexadecimal digits')
+    .optional(),
+  BUGSNAG_NOTIFY_URL: httpUrl.optional(),
+}).superRefine((settings, context) => {
+  const refuse = (name: string, message: string): void => context.addIssue({ code: 'custom', path: [name], message });
+  if (!settings.FIREBASE_AUTH_EMULATOR_HOST) {
+    if (!settings.FIREBASE_WEB_API_KEY) refuse('FIREBASE_WEB_API_KEY', "is missing: the web app config's apiKey");
+  } else if (!settings.FIREBASE_PROJECT_ID.startsWith('demo-') || !LOOPBACK_HOST.test(settings.HOST)) {
+    refuse(
+      'FIREBASE_AUTH_EMULATOR_HOST',
+      'lets anyone sign in as anyone, so it needs a FIREBASE_PROJECT_ID that starts with demo- and a loopback HOST',
+    );
+  }
+});
+
+export type StorageSettings = z.output<typeof StorageVariables>;
+export type Settings = z.output<typeof ServerVariables>;
+type Environment = Record<string, string | undefined>;
+
+function read<Schema extends z.ZodType>(schema: Schema, environment: Environment): z.output<Schema> {
+  const given = Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined]);
+  const result = schema.safeParse(Object.fromEntries(given));
+  if (result.success) return result.data;
+  throw new UsageError(result.error.issues.map(({ path, message }) => `${path.join()} ${message}.`).join('\n'));
+}
+
+export const readStorageSettings = (environment: Environment): StorageSettings => read(StorageVariables, environment);
+export const readSettings = (environment: Environment): Settings => read(ServerVariables, environment);
+
+/** Runs a start-up step, and puts its failure down to the setting that it depends on. */
+export async function blaming<Result>(setting: string, step: () => Result | Promise<Result>): Promise<Result> {
+  try {
+    return await step();
+  } catch (error) {
+    const { message, code } = error as NodeJS.ErrnoException;
+    throw new UsageError(`${setting} cannot be used: ${message || code}`, { cause: error });
+  }
+}

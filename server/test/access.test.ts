@@ -1,0 +1,216 @@
+import { routes } from '@tenant-resident/contract';
+import { afterAll, beforeAll, describe, expect, inject, test } from 'vitest';
+import { MINUTE } from '../src/adapters/clock';
+import { Links } from '../src/features/files/links';
+import { Client } from './support/client';
+import { of } from './support/fixtures';
+import { DOCUMENT, POST, REQUEST, samplePdf, samplePhoto } from './support/samples';
+import { createWorld, newAddress } from './support/world';
+
+const PEOPLE = [
+  'signedOut',
+  'author',
+  'flatmate',
+  'neighbour',
+  'otherBuilding',
+  'former',
+  'next',
+  'staff',
+  'otherStaff',
+] as const;
+
+// Every record belongs to the household of 3B. `former` lived in it and has left. `next` is asked after the whole
+// household has moved out and they have moved in. A + means that the answer holds the household's record, and a -
+// that it does not.
+// prettier-ignore
+const TABLE = {
+  //                                              out  author flat neigh other former next staff other staff
+  'GET /api/health':                             '200  200  200  200  200  200  200  200  200',
+  'GET /api/config':                             '200  200  200  200  200  200  200  200  200',
+  'GET /api/openapi.json':                       '200  200  200  200  200  200  200  200  200',
+  'GET /*':                                      '200  200  200  200  200  200  200  200  200',
+  'POST /api/session':                           '401  200  200  200  200  403  200  200  200',
+  'GET /api/me':                                 '401  200  200  200  200  403  200  200  200',
+  'PATCH /api/me':                               '401  200  200  200  200  403  200  200  200',
+  'DELETE /api/me':                              '401  204  204  204  204  204  204  204  204',
+  'GET /api/home':                               '401  200+ 200+ 200- 404  403  200- 200+ 404',
+  'GET /api/documents':                          '401  200+ 200+ 200- 404  403  200- 200+ 404',
+  'POST /api/documents':                         '401  403  403  403  403  403  403  201  404',
+  'DELETE /api/documents/:id':                   '401  403  403  404  404  403  404  204  404',
+  'GET /api/documents/:id/link':                 '401  200  200  404  404  403  404  200  404',
+  'GET /api/requests':                           '401  200+ 200+ 200- 200- 403  200- 200+ 200-',
+  'POST /api/requests':                          '401  201  201  403  403  403  201  403  403',
+  'GET /api/requests/:id':                       '401  200+ 200+ 404  404  403  404  200+ 404',
+  'POST /api/requests/:id/events':               '401  201  201  404  404  403  404  201  404',
+  'POST /api/requests/:id/events cancel':        '401  201  403  404  404  403  404  403  404',
+  'POST /api/requests/:id/events resolve':       '401  403  403  404  404  403  404  201  404',
+  'GET /api/posts':                              '401  200  200  200  404  403  200  200  404',
+  'GET /api/posts review':                       '401  403  403  403  404  403  403  200  404',
+  'POST /api/posts':                             '401  201  201  201  404  403  201  201  404',
+  'POST /api/posts notice':                      '401  403  403  403  404  403  403  201  404',
+  'GET /api/posts/:id':                          '401  200  200  200  404  403  200  200  404',
+  'GET /api/posts/:id hidden':                   '401  404  404  404  404  403  404  200  404',
+  'PATCH /api/posts/:id':                        '401  200  403  403  404  403  403  403  404',
+  'PATCH /api/posts/:id hide':                   '401  403  403  403  404  403  403  200  404',
+  'PATCH /api/posts/:id promote':                '401  403  403  403  404  403  403  403  404',
+  'DELETE /api/posts/:id':                       '401  204  403  403  404  403  403  403  404',
+  'POST /api/posts/:id/report':                  '401  204  204  204  404  403  204  204  404',
+  'GET /api/posts/:id/comments':                 '401  200  200  200  404  403  200  200  404',
+  'POST /api/posts/:id/comments':                '401  201  201  201  404  403  201  201  404',
+  'DELETE /api/posts/:id/comments/:comment_id':  '401  204  403  403  404  403  403  204  404',
+  'GET /api/units':                              '401  403  403  403  404  403  403  200  404',
+  'DELETE /api/tenancies/:id':                   '401  403  404  404  404  403  404  204  404',
+  'GET /api/invitations':                        '401  403  403  403  404  403  403  200  404',
+  'POST /api/invitations':                       '401  403  403  403  404  403  403  201  404',
+  'DELETE /api/invitations/:id':                 '401  404  404  404  404  403  404  204  404',
+  // Each person holds a link that is truly signed for them, so only the check at the fetch stands in the way.
+  'GET /api/files/documents/:id':                '404  200  200  404  404  404  404  200  404',
+  'GET /api/files/documents/:id/download':       '404  200  200  404  404  404  404  200  404',
+  'GET /api/files/documents/:id/viewer':         '404  200  200  404  404  404  404  200  404',
+  'GET /api/files/request-photos/:id':           '404  200  200  404  404  404  404  200  404',
+  'GET /api/files/request-photos/:id/thumbnail': '404  200  200  404  404  404  404  200  404',
+  'GET /api/files/post-photos/:id':              '404  200  200  200  404  404  200  200  404',
+  'GET /api/files/post-photos/:id/thumbnail':    '404  200  200  200  404  404  200  200  404',
+};
+
+const PRIVATE = 'Private to 3B';
+const PHONES = /\+1604555\d{4}/g;
+const ADDRESSES = /[\w.]+@example\.org/g;
+
+let world, pdf, photo;
+let phones = 0;
+
+beforeAll(async () => {
+  world = await createWorld({ emulator: inject('emulator') });
+  [pdf, photo] = await Promise.all([samplePdf(), samplePhoto()]);
+});
+afterAll(() => world.close());
+
+async function withPhone(person) {
+  const { id, phone } = await person.ok('updateMe', { body: { phone: `+1604555${1000 + (phones += 1)}` } });
+  return Object.assign(person, { id, phone });
+}
+
+/** A fresh building in which `who` is about to act. */
+async function setScene(who) {
+  world.advance(MINUTE);
+  const building = await world.addBuilding();
+  const staff = await withPhone(building.staff);
+  const author = await withPhone(await building.moveIn('3B'));
+  const flatmate = await withPhone(await building.moveIn('3B'));
+  const unit_id = building.units['3B'];
+  const post = await author.ok('createPost', { body: POST, files: [photo] });
+  const scene = {
+    building_id: building.id,
+    unit_id,
+    post,
+    hidden: await staff.ok('updatePost', of(await author.ok('createPost', { body: POST }), { body: { hidden: true } })),
+    comment: await author.ok('createComment', of(post, { body: { text: 'Still there' } })),
+    lease: await staff.ok('createDocument', { body: { title: PRIVATE, category: 'lease', unit_id }, files: [pdf] }),
+    request: await author.ok('createRequest', { body: { ...REQUEST, title: PRIVATE }, files: [photo] }),
+    invitation: await building.invite(newAddress('invitee'), '2A'),
+    tenancy: { id: author.tenancyId },
+  };
+
+  const people = {
+    signedOut: () => new Client(world),
+    author: () => author,
+    flatmate: () => flatmate,
+    staff: () => staff,
+    neighbour: async () => withPhone(await building.moveIn('4A')),
+    otherBuilding: async () => withPhone(await (await world.addBuilding()).moveIn('3B')),
+    otherStaff: async () => withPhone((await world.addBuilding()).staff),
+    former: async () => (await flatmate.moveOut(), flatmate),
+    next: async () => (await author.moveOut(), await flatmate.moveOut(), withPhone(await building.moveIn('3B'))),
+  };
+  return { scene, person: await people[who]() };
+}
+
+const inputs = ({ building_id, unit_id, post, hidden, comment, lease, request, invitation, tenancy }) => ({
+  updateMe: { body: { name: 'Renamed' } },
+  getHome: { query: { building_id } },
+  listDocuments: { query: { building_id } },
+  createDocument: { body: { ...DOCUMENT, building_id, unit_id }, files: [pdf] },
+  deleteDocument: of(lease),
+  getDocumentLink: of(lease),
+  createRequest: { body: { ...REQUEST, unit_id } },
+  getRequest: of(request),
+  createRequestEvent: of(request, { body: { text: 'Any news?' } }),
+  'createRequestEvent cancel': of(request, { body: { to_status: 'cancelled' } }),
+  'createRequestEvent resolve': of(request, { body: { to_status: 'resolved' } }),
+  listPosts: { query: { building_id } },
+  'listPosts review': { query: { building_id, review: true } },
+  createPost: { body: { ...POST, building_id } },
+  'createPost notice': { body: { ...POST, building_id, is_notice: true } },
+  getPost: of(post),
+  'getPost hidden': of(hidden),
+  updatePost: of(post, { body: { title: 'Edited' } }),
+  'updatePost hide': of(post, { body: { hidden: true } }),
+  'updatePost promote': of(post, { body: { is_notice: true } }),
+  deletePost: of(post),
+  reportPost: of(post),
+  listComments: of(post),
+  createComment: of(post, { body: { text: 'Thanks' } }),
+  deleteComment: { params: { id: post.id, comment_id: comment.id } },
+  listUnits: { query: { building_id } },
+  endTenancy: of(tenancy),
+  listInvitations: { query: { building_id } },
+  createInvitation: { body: { email: 'new@example.org', unit_id, join_household: true } },
+  revokeInvitation: of(invitation),
+});
+
+function linkFor(path, person, scene) {
+  const [, kind, suffix = ''] = /files\/([\w-]+)\/:id(.*)/.exec(path);
+  const links = new Links(world.server.services.signer, world.url, person.id, world.now());
+  const photoUrl = kind === 'post-photos' ? scene.post.photo.url : scene.request.photos[0].url;
+  const { url } =
+    kind === 'documents'
+      ? links.document(scene.lease.id)
+      : links.photo(kind, new URL(photoUrl).pathname.split('/').at(-1));
+  const [address, token] = url.split('?');
+  return person.token ? `${address}${suffix}?${token}` : address + suffix;
+}
+
+async function ask(row, person, scene) {
+  const [method, path, variant] = row.split(' ');
+  const name = Object.keys(routes).find((key) => routes[key].method === method && `/api${routes[key].path}` === path);
+  if (name) return person.try(name, inputs(scene)[variant ? `${name} ${variant}` : name]);
+
+  const response = await (path.includes('/files/')
+    ? fetch(linkFor(path, person, scene))
+    : person.fetch(path.replace('*', '')));
+  return { status: response.status, text: await response.text() };
+}
+
+test('every route has a row', () => {
+  const parents: string[] = [];
+  const served = world.server.app
+    .printRoutes({ commonPrefix: false })
+    .split('\n')
+    .flatMap((line) => {
+      const [, indent, segment, methods] = /^(.*?)[├└]── (\S+)(?: \((.*)\))?/.exec(line) ?? [];
+      if (!segment) return [];
+      parents.splice(indent.length / 4, Infinity, segment);
+      const path = parents.join('').replace(/^\*$/, '/*');
+      return (methods?.split(', ') ?? []).filter((method) => method !== 'HEAD').map((method) => `${method} ${path}`);
+    });
+  expect(new Set(Object.keys(TABLE).map((row) => row.split(' ', 2).join(' ')))).toEqual(new Set(served));
+});
+
+describe.each(PEOPLE)('%s', (who) => {
+  let shared;
+
+  test.each(Object.keys(TABLE))('%s', async (row) => {
+    const expected = TABLE[row].split(/\s+/)[PEOPLE.indexOf(who)];
+    const changesThings = !row.startsWith('GET') && expected.startsWith('2');
+    const { scene, person } = changesThings ? await setScene(who) : (shared ??= await setScene(who));
+
+    const { status, text } = await ask(row, person, scene);
+    const marked = /[+-]$/.test(expected) ? (text.includes(PRIVATE) ? '+' : '-') : '';
+    expect(`${status}${marked}`).toBe(expected);
+
+    if (who === 'staff') return;
+    const contacts = [...text.matchAll(ADDRESSES), ...text.matchAll(PHONES)].map(([found]) => found);
+    expect(contacts.filter((found) => found !== person.email && found !== person.phone)).toEqual([]);
+  });
+});

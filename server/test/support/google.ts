@@ -1,0 +1,89 @@
+// A stand-in for Google's signing keys, account look-up and FCM, built from firebase-admin's source and FCM's
+// documented errors. The real SDK talks to it.
+import { generateKeyPairSync, type KeyObject } from 'node:crypto';
+import { Agent } from 'node:http';
+import { connect } from 'node:net';
+import { SignJWT } from 'jose';
+import { serveOnLoopback } from './loopback';
+
+export const PROJECT = 'stand-in-project';
+const KEY_ID = 'stand-in-key';
+const FCM_ERRORS = {
+  404: ['NOT_FOUND', 'UNREGISTERED'],
+  429: ['RESOURCE_EXHAUSTED', 'QUOTA_EXCEEDED'],
+  500: ['INTERNAL', 'INTERNAL'],
+};
+
+export const newKeys = () => generateKeyPairSync('rsa', { modulusLength: 2048 });
+
+/** Leads the SDK's connections to the stand-in, except those to the Auth emulator. */
+export function routeTo(port: number) {
+  const httpAgent = Object.assign(new Agent({ keepAlive: true }), {
+    protocol: undefined,
+    createConnection: (to) => connect(to.host === '127.0.0.1' ? to.port : port, '127.0.0.1'),
+  });
+  return { httpAgent, credential: { getAccessToken: async () => ({ access_token: 'stand-in', expires_in: 3600 }) } };
+}
+
+export async function startGoogle() {
+  const { publicKey, privateKey } = newKeys();
+  const state = {
+    /** What FCM has accepted. */
+    pushes: [],
+    /** How FCM answers its next calls. */
+    fcmFaults: [] as (404 | 429 | 500 | 'silence')[],
+    deleted: new Set<string>(),
+    failing: new Set<'keys' | 'delete'>(),
+  };
+
+  const server = await serveOnLoopback(({ url = '' }, body, response) => {
+    const answer = (status: number, json: unknown) =>
+      response
+        .writeHead(status, { 'content-type': 'application/json', 'cache-control': 'max-age=3600' })
+        .end(JSON.stringify(json));
+    const outage = () => answer(500, { error: { message: 'INTERNAL_ERROR' } });
+
+    if (url.includes('/x509/')) {
+      return state.failing.has('keys')
+        ? outage()
+        : answer(200, { [KEY_ID]: publicKey.export({ type: 'spki', format: 'pem' }) });
+    }
+    const sent = JSON.parse(body);
+    if (url.endsWith('accounts:lookup')) {
+      return answer(200, state.deleted.has(sent.localId[0]) ? {} : { users: [{ localId: sent.localId[0] }] });
+    }
+    if (url.endsWith('accounts:delete')) {
+      if (state.failing.has('delete')) return outage();
+      state.deleted.add(sent.localId);
+      return answer(200, {});
+    }
+
+    const fault = state.fcmFaults.shift();
+    if (fault === 'silence') return undefined;
+    if (!fault) return answer(200, { name: `messages/${state.pushes.push(sent.message)}` });
+    const [status, errorCode] = FCM_ERRORS[fault];
+    const details = [{ '@type': 'type.googleapis.com/google.firebase.fcm.v1.FcmError', errorCode }];
+    return answer(fault, { error: { code: fault, status, message: status, details } });
+  });
+
+  function token(email: string, claims: Record<string, unknown> = {}, key: KeyObject = privateKey) {
+    const now = Math.floor(Date.now() / 1000);
+    return new SignJWT({
+      iss: `https://securetoken.google.com/${PROJECT}`,
+      aud: PROJECT,
+      sub: `uid-${email}`,
+      iat: now,
+      auth_time: now,
+      exp: now + 3600,
+      email,
+      email_verified: true,
+      firebase: { identities: { email: [email] }, sign_in_provider: 'google.com' },
+      ...claims,
+    })
+      .setProtectedHeader({ alg: 'RS256', kid: KEY_ID })
+      .sign(key);
+  }
+
+  const environment = { FIREBASE_PROJECT_ID: PROJECT, FIREBASE_WEB_API_KEY: 'stand-in' };
+  return { ...server, ...state, token, environment };
+}

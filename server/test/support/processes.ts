@@ -1,0 +1,40 @@
+import { execa } from 'execa';
+import { COMMAND } from '../../../scripts/lib/paths';
+
+const environmentWith = (env: Record<string, string>) => ({
+  extendEnv: false,
+  env: { PATH: process.env.PATH, ...env },
+});
+
+/** Runs the built `tenant-resident` command to its end. */
+export function runCommand(env: Record<string, string>, ...args: string[]) {
+  return execa(process.execPath, [COMMAND, ...args], { ...environmentWith(env), reject: false, timeout: 60_000 });
+}
+
+/** Starts a program that prints its address once it listens. By default, the built `tenant-resident serve`. */
+export async function startProcess(
+  env: Record<string, string>,
+  [file, ...args] = [process.execPath, COMMAND, 'serve'],
+) {
+  const child = execa(file, args, { ...environmentWith({ PORT: '0', ...env }), reject: false });
+  let output = '';
+  const url = await new Promise<string>((resolve, reject) => {
+    child.stdout.on('data', (chunk) => {
+      const address = /http:\/\/127\.0\.0\.1:\d+(?=\D)/.exec((output += chunk));
+      if (address) resolve(address[0]);
+    });
+    child.then(({ stderr }) => reject(new Error(`The server ended before it listened: ${stderr}`)));
+  });
+  return {
+    url,
+    pid: child.pid,
+    output: () => output,
+    stop(signal: NodeJS.Signals = 'SIGTERM') {
+      child.kill(signal);
+      return child;
+    },
+  };
+}
+
+/** The real server, with Google's hosts led to the stand-in on `GOOGLE_PORT`. */
+export const WITH_STAND_IN = [process.execPath, '--import', 'tsx', `${import.meta.dirname}/serveWithStandIn.ts`];

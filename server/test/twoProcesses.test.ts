@@ -1,0 +1,74 @@
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { Client } from './support/client';
+import { of, startStorage, statusOf, titles } from './support/fixtures';
+import { startGoogle } from './support/google';
+import { runCommand, startProcess, WITH_STAND_IN } from './support/processes';
+import { POST, REQUEST, samplePhoto } from './support/samples';
+
+const ROUNDS = 5;
+
+test('two processes started together on one database and one files folder behave as one', async () => {
+  const storage = await startStorage();
+  const google = await startGoogle();
+  onTestFinished(google.close);
+  const environment = { ...storage.environment, ...google.environment, GOOGLE_PORT: String(google.port) };
+  const servers = await Promise.all([0, 1].map(() => startProcess(environment, WITH_STAND_IN)));
+  onTestFinished(() => Promise.all(servers.map((server) => server.stop())));
+
+  const labels = Array.from({ length: 4 + ROUNDS }, (_, index) => index).join();
+  const run = (...args) => runCommand(storage.environment, ...args);
+  const building = JSON.parse(
+    (await run('add-building', '--name', 'N', '--street', 'S', '--units', labels, '--json')).stdout,
+  );
+  await run('add-staff', '--building', building.id, '--email', 'staff@example.org');
+
+  const onBoth = (act) => Promise.all(servers.map(act));
+  const statuses = (answers) => answers.map(({ status }) => status).sort();
+  async function signIn(name) {
+    const person = new Client(servers[0], await google.token(`${name}@example.org`));
+    const [first, second] = await onBoth((server) => person.on(server).ok('createSession'));
+    expect(second).toEqual(first);
+    await person.ok('updateMe', { body: { push_token: name } });
+    return person;
+  }
+  const staff = await signIn('staff');
+  const residents = [];
+  for (const index of [0, 1, 2, 3]) {
+    await staff.ok('createInvitation', { body: { email: `r${index}@example.org`, unit_id: building.units[index].id } });
+    residents.push(await signIn(`r${index}`));
+  }
+  const [author, ...reporters] = residents;
+  const files = [await samplePhoto()];
+
+  for (let round = 0; round < ROUNDS; round += 1) {
+    const [request, repeat] = await onBoth((server) =>
+      author.on(server).ok('createRequest', { body: REQUEST, files, key: `key ${round}` }),
+    );
+    expect(repeat.id).toBe(request.id);
+    expect(await statusOf(request.photos[0].url.replace(servers[0].url, servers[1].url))).toBe(200);
+
+    const change = of(request, { body: { to_status: 'in_progress' } });
+    expect(statuses(await onBoth((server) => staff.on(server).try('createRequestEvent', change)))).toEqual([201, 409]);
+
+    const unit_id = building.units[4 + round].id;
+    const invite = (server, index) =>
+      staff.on(server).try('createInvitation', { body: { email: `new${index}@example.org`, unit_id } });
+    expect(statuses(await onBoth(invite))).toEqual([201, 409]);
+
+    const post = await author.ok('createPost', { body: POST });
+    const feeds = () => onBoth(async (server) => titles(await author.on(server).all('listPosts')));
+    expect(await feeds()).toEqual([[POST.title], [POST.title]]);
+    await Promise.all(reporters.map((reporter) => onBoth((server) => reporter.on(server).try('reportPost', of(post)))));
+    expect(await staff.ok('getPost', of(post))).toMatchObject({ report_count: 3, hidden: true });
+    expect(await feeds()).toEqual([[], []]);
+  }
+
+  await vi.waitFor(() => expect(google.pushes.length).toBeGreaterThanOrEqual(2 * ROUNDS), 20_000);
+  const ends = await onBoth((server) => server.stop());
+  expect(ends).toMatchObject(servers.map(() => ({ exitCode: 0, stderr: '' })));
+  expect(google.pushes.map((push) => push.token).sort()).toEqual([
+    ...Array(ROUNDS).fill('r0'),
+    ...Array(ROUNDS).fill('staff'),
+  ]);
+  expect(await storage.files()).toHaveLength(2 * ROUNDS);
+});

@@ -1,0 +1,68 @@
+@import 'pdfjs-dist/legacy/web/pdf_viewer.css';
+
+body {
+  --ground: #e3e7eb;
+  --surface: #ffffff;
+  --ink: #1b2229;
+  --accent: #a63d24;
+  margin: 0;
+  background: var(--ground);
+  color: var(--ink);
+  font:
+    16px/1.5 system-ui,
+    sans-serif;
+}
+
+@media (prefers-color-scheme: dark) {
+  body {
+    --ground: #12161a;
+    --surface: #262e36;
+    --ink: #e9edf1;
+    --accent: #f09a80;
+  }
+}
+
+#container {
+  position: absolute;
+  inset: 0;
+  overflow: auto;
+}
+
+.pdfViewer {
+  padding-bottom: 72px;
+}
+
+#notice {
+  position: relative;
+  padding: 30vh 24px 0;
+  text-align: center;
+}
+
+#download {
+  color: var(--accent);
+  font-weight: 600;
+  padding: 14px;
+}
+
+#toolbar:not([hidden]) {
+  position: fixed;
+  bottom: 16px;
+  left: 50%;
+  display: flex;
+  align-items: center;
+  transform: translateX(-50%);
+  border: 1px solid #8794a1;
+  border-radius: 4px;
+  background: var(--surface);
+  font-size: 14px;
+  white-space: nowrap;
+}
+
+#toolbar button {
+  width: 44px;
+  height: 44px;
+  border: 0;
+  background: none;
+  color: inherit;
+  font-size: 22px;
+}

@@ -1,0 +1,24 @@
+import { defineConfig } from 'vitest/config';
+
+const MINUTE = 60_000;
+const globalSetup = 'server/test/support/globalSetup.ts';
+
+export default defineConfig({
+  test: {
+    projects: [
+      {
+        test: {
+          name: 'server',
+          include: ['contract/test/*.test.ts', 'server/test/*.test.ts'],
+          globalSetup,
+          testTimeout: 2 * MINUTE,
+          hookTimeout: MINUTE,
+        },
+      },
+      {
+        test: { name: 'builds', include: ['builds/phone.test.ts'], testTimeout: 10 * MINUTE, hookTimeout: 10 * MINUTE },
+      },
+      { test: { name: 'package', include: ['builds/package.test.ts'], globalSetup, testTimeout: 25 * MINUTE } },
+    ],
+  },
+});
