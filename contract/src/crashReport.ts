@@ -1,6 +1,6 @@
 /** The parts of a Bugsnag event that can hold private data. They are alike in all of its notifiers. */
 export interface CrashReport {
-  errors: { errorMessage: string; stacktrace: { file: string; method?: string; code?: unknown }[] }[];
+  errors: { errorMessage: string; stacktrace: { file?: string; method?: string; code?: unknown }[] }[];
   breadcrumbs: unknown[];
   request: object;
   context?: string;
@@ -20,13 +20,13 @@ export function errorCode(error: unknown): string | undefined {
  * Leaves the error's class, code and stack. The message goes whole: libraries quote their input in it, and no
  * pattern can tell a resident's words from a programmer's.
  */
-export function scrubCrashReport(report: CrashReport, context?: string): void {
+function scrub(report: CrashReport, context: string | undefined): void {
   for (const error of report.errors) {
     // A stack starts with the message, whose lines the notifiers can take for frames.
     const falseFrames = error.errorMessage.match(/\n\s*at .*:\d/g)?.length ?? 0;
     error.stacktrace = error.stacktrace
       .slice(falseFrames)
-      .map((frame) => ({ ...frame, file: frame.file.replace(/[?#].*/s, ''), code: undefined }))
+      .map((frame) => ({ ...frame, file: frame.file?.replace(/[?#].*/s, '') ?? '', code: undefined }))
       .filter(({ file }) => CODE_FILE.test(file));
     error.errorMessage = errorCode(report.originalError) ?? '';
   }
@@ -37,6 +37,16 @@ export function scrubCrashReport(report: CrashReport, context?: string): void {
   // Bugsnag fills these with the sender's IP address unless they have a value.
   report.request = { clientIp: '[REDACTED]' };
   report.setUser('[REDACTED]');
+}
+
+/** Whether the report may be sent. If this threw, the notifier would send the report as it is. */
+export function scrubCrashReport(report: CrashReport, context?: string): boolean {
+  try {
+    scrub(report, context);
+    return true;
+  } catch {
+    return false;
+  }
 }
 
 /** Settings under which a notifier collects nothing but errors. */

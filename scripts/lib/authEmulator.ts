@@ -25,19 +25,25 @@ export async function startAuthEmulator(port = 0): Promise<AuthEmulator> {
   await once(server, 'listening');
   const host = `127.0.0.1:${(server.address() as AddressInfo).port}`;
 
+  async function asOwner(action: string, body: object): Promise<void> {
+    const answer = await fetch(
+      `http://${host}/identitytoolkit.googleapis.com/v1/projects/${LOCAL_PROJECT}/accounts:${action}`,
+      {
+        method: 'POST',
+        headers: { authorization: 'Bearer owner', 'content-type': 'application/json' },
+        body: JSON.stringify(body),
+      },
+    );
+    if (!answer.ok) throw new Error(`The Auth emulator refused an account: ${await answer.text()}`);
+  }
+
   return {
     environment: { FIREBASE_PROJECT_ID: LOCAL_PROJECT, FIREBASE_AUTH_EMULATOR_HOST: host },
     async restore(users) {
-      for (const { uid, email } of users) {
-        const answer = await fetch(
-          `http://${host}/identitytoolkit.googleapis.com/v1/projects/${LOCAL_PROJECT}/accounts:batchCreate`,
-          {
-            method: 'POST',
-            headers: { authorization: 'Bearer owner', 'content-type': 'application/json' },
-            body: JSON.stringify({ users: [{ localId: uid, email, emailVerified: true }] }),
-          },
-        );
-        if (!answer.ok) throw new Error(`The Auth emulator refused an account: ${await answer.text()}`);
+      for (const { uid: localId, email } of users) {
+        await asOwner('batchCreate', { users: [{ localId, email, emailVerified: true }] });
+        // Otherwise the sessions from before the restart would count as revoked.
+        await asOwner('update', { localId, validSince: '1' });
       }
     },
     close: () => server.close().closeAllConnections(),

@@ -1,6 +1,6 @@
 import Bugsnag from '@bugsnag/js';
 import { errorCode, QUIET_NOTIFIER, scrubCrashReport } from '@tenant-resident/contract';
-import { version } from '../../../package.json';
+import { version } from '../version';
 import type { Settings } from '../settings';
 
 /** `where` is a route's pattern or a job's kind, never a real address. */

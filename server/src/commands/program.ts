@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { Command } from 'commander';
-import { version } from '../../../package.json';
+import { version } from '../version';
 import { type Database, openDatabase } from '../db/database';
 import type { Db } from '../db/schema';
 import { SQLITE_FILE } from '../db/sqlite';

@@ -1,6 +1,6 @@
 import { API_PREFIX, ErrorBody, IDEMPOTENCY_HEADER, type Route, routes } from '@tenant-resident/contract';
 import { z } from 'zod';
-import { version } from '../../../package.json';
+import { version } from '../version';
 
 type JsonSchema = z.core.JSONSchema.BaseSchema;
 

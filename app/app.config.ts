@@ -1,0 +1,58 @@
+import type { ExpoConfig } from 'expo/config';
+import { version } from './package.json';
+
+const ACCENT = '#A63D24';
+const { APP_ID = 'org.example.tenantresident', EAS_PROJECT_ID, EXPO_PUBLIC_BUGSNAG_API_KEY } = process.env;
+
+const config: ExpoConfig = {
+  name: 'Tenant Resident',
+  slug: 'tenant-resident',
+  version,
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: APP_ID,
+    googleServicesFile: process.env.GOOGLE_SERVICE_INFO_PLIST ?? './GoogleService-Info.plist',
+    entitlements: { 'aps-environment': 'production' },
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      NSCameraUsageDescription: 'Take a photo to add to a repair request or a board post.',
+      NSPhotoLibraryUsageDescription: 'Choose photos to add to a repair request or a board post.',
+      UIBackgroundModes: ['remote-notification'],
+    },
+  },
+  android: {
+    package: APP_ID,
+    googleServicesFile: process.env.GOOGLE_SERVICES_JSON ?? './google-services.json',
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: ACCENT,
+    },
+    // A backup would carry saved records and the Outbox to other devices.
+    allowBackup: false,
+    permissions: ['android.permission.CAMERA', 'android.permission.POST_NOTIFICATIONS'],
+  },
+  web: { favicon: './assets/icon.png' },
+  plugins: [
+    ['./plugins/withRequiredSettings.ts'],
+    '@react-native-firebase/app',
+    '@react-native-firebase/auth',
+    [
+      '@react-native-firebase/messaging',
+      { android: { notificationIcon: './assets/notification-icon.png', notificationColor: ACCENT } },
+    ],
+    ['./plugins/withNotifee.ts', { icon: './assets/notification-icon.png', color: ACCENT }],
+    ['./plugins/withBugsnag.ts', { apiKey: EXPO_PUBLIC_BUGSNAG_API_KEY }],
+    // Firebase's Swift packages refuse static linkage.
+    ['expo-build-properties', { ios: { useFrameworks: 'dynamic', enableSceneSupport: true } }],
+    [
+      'expo-splash-screen',
+      { image: './assets/icon.png', imageWidth: 96, backgroundColor: '#F1F3F5', dark: { backgroundColor: '#12161A' } },
+    ],
+  ],
+  extra: EAS_PROJECT_ID ? { eas: { projectId: EAS_PROJECT_ID } } : {},
+};
+
+export default config;

@@ -1,0 +1,30 @@
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { AuthProvider } from './context/auth';
+import { FeedbackProvider } from './context/feedback';
+import { CrashBoundary } from './screens/navigation/CrashBoundary';
+import { Overlays } from './screens/navigation/Overlays';
+import { Root } from './screens/navigation/Root';
+import { useColors } from './styles/theme';
+import { fill } from './styles/tokens';
+import { FONT_FILES } from './styles/typography';
+
+export function App(): ReactElement {
+  const [fontsLoaded, fontError] = useFonts(FONT_FILES);
+  return (
+    <SafeAreaProvider>
+      <View style={[fill, { backgroundColor: useColors().ground }]}>
+        <StatusBar style="auto" />
+        <FeedbackProvider>
+          <AuthProvider>
+            <CrashBoundary>{(fontsLoaded || fontError) && <Root />}</CrashBoundary>
+          </AuthProvider>
+          <Overlays />
+        </FeedbackProvider>
+      </View>
+    </SafeAreaProvider>
+  );
+}

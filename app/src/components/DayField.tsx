@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import DatePicker from 'react-native-date-picker';
+import { dayOf, startOf } from '../utils/text/dates';
+import { Field } from './Field';
+import type { DayFieldProps } from './twins';
+
+/** Inline, since the library's modal is not reliable on React Native's new architecture. */
+export function DayField({ label, value, error, onChange }: DayFieldProps): ReactElement {
+  return (
+    <Field label={label} error={error}>
+      <DatePicker
+        mode="date"
+        date={startOf(value)}
+        onDateChange={(date) => onChange(dayOf(date))}
+        style={{ alignSelf: 'center' }}
+      />
+    </Field>
+  );
+}

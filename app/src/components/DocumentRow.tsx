@@ -1,0 +1,23 @@
+import type { Document } from '@tenant-resident/contract';
+import prettyBytes from 'pretty-bytes';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { wrappingRow } from '../styles/tokens';
+import { formatDate } from '../utils/text/dates';
+import { dotted } from '../utils/text/labels';
+import { Row } from './Row';
+import { Tag } from './Tag';
+import { Text } from './Text';
+
+export function DocumentRow({ document, onPress }: { document: Document; onPress(): void }): ReactElement {
+  return (
+    <Row icon="file-text" onPress={onPress}>
+      <Text preset="strong">{document.title}</Text>
+      <View style={wrappingRow}>
+        <Text preset="note">{dotted(formatDate(document.created_at), prettyBytes(document.size_bytes))}</Text>
+        {document.unit_label && <Tag label={`Unit ${document.unit_label}`} />}
+        {document.former_household && <Tag label="Former household" tone="warning" />}
+      </View>
+    </Row>
+  );
+}

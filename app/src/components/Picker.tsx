@@ -1,0 +1,74 @@
+import { type ReactElement, useState } from 'react';
+import { FlatList, Pressable } from 'react-native';
+import { useColors } from '../styles/theme';
+import { fill, row } from '../styles/tokens';
+import { Button } from './Button';
+import type { Option } from './Choices';
+import { Dialog } from './Dialog';
+import { controlBox, Field, type FieldProps } from './Field';
+import { Icon } from './Icon';
+import { Row } from './Row';
+import { Text } from './Text';
+import { Input } from './TextField';
+
+const SEARCHABLE_FROM = 12;
+
+interface Props {
+  label: string;
+  options: Option[];
+  value: string | undefined;
+  onChange(value: string): void;
+}
+
+export function PickerDialog({ label, options, value, onChange, onClose }: Props & { onClose(): void }): ReactElement {
+  const [search, setSearch] = useState('');
+  const wanted = search.trim().toLowerCase();
+  function choose(option: Option): void {
+    onClose();
+    onChange(option.value);
+  }
+  return (
+    <Dialog title={label} onClose={onClose}>
+      {options.length >= SEARCHABLE_FROM && (
+        <Input label="Search" placeholder="Search" value={search} onChangeText={setSearch} autoCorrect={false} />
+      )}
+      <FlatList
+        data={options.filter((option) => `${option.label} ${option.detail ?? ''}`.toLowerCase().includes(wanted))}
+        keyExtractor={(option) => option.value}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingBottom: 1 }}
+        ListEmptyComponent={<Text preset="detail">Nothing matches.</Text>}
+        renderItem={({ item }) => (
+          <Row onPress={() => choose(item)} end={item.value === value && <Icon name="check" color="accent" />}>
+            <Text>{item.label}</Text>
+            {item.detail && <Text preset="detail">{item.detail}</Text>}
+          </Row>
+        )}
+      />
+      <Button label="Close" onPress={onClose} />
+    </Dialog>
+  );
+}
+
+/** For a choice among too many options to show at once. */
+export function PickerField({ hint, error, ...picker }: Props & FieldProps): ReactElement {
+  const colors = useColors();
+  const [open, setOpen] = useState(false);
+  const chosen = picker.options.find((option) => option.value === picker.value)?.label;
+  return (
+    <Field label={picker.label} hint={hint} error={error}>
+      <Pressable
+        role="button"
+        aria-label={`${picker.label}: ${chosen ?? 'Choose'}`}
+        onPress={() => setOpen(true)}
+        style={({ pressed }) => [controlBox(colors, error), row, pressed && { backgroundColor: colors.pressed }]}
+      >
+        <Text color={chosen ? 'ink' : 'muted'} style={fill}>
+          {chosen ?? 'Choose'}
+        </Text>
+        <Icon name="chevron-down" size={18} />
+      </Pressable>
+      {open && <PickerDialog {...picker} onClose={() => setOpen(false)} />}
+    </Field>
+  );
+}

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useColors } from '../styles/theme';
+import { space } from '../styles/tokens';
+import { Text } from './Text';
+
+export function UploadProgress({ share }: { share: number }): ReactElement {
+  const colors = useColors();
+  const percent = Math.round(share * 100);
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label="Upload"
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={styles.progress}
+    >
+      <View style={{ backgroundColor: colors.hairline }}>
+        <View style={{ height: 4, width: `${percent}%`, backgroundColor: colors.accent }} />
+      </View>
+      <Text preset="note">{percent < 100 ? `Uploading ${percent}%` : 'Saving'}</Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ progress: { gap: space.xs } });

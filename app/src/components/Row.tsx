@@ -1,0 +1,39 @@
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { useColors } from '../styles/theme';
+import { fill, row, space, TOUCH_TARGET } from '../styles/tokens';
+import { Icon, type IconName } from './Icon';
+
+interface Props {
+  icon?: IconName;
+  end?: ReactNode;
+  onPress?(): void;
+}
+
+/** Rows that follow each other share their frame. */
+export function Row({ icon, end, onPress, children }: PropsWithChildren<Props>): ReactElement {
+  const colors = useColors();
+  const frame = [styles.row, { backgroundColor: colors.surface, borderColor: colors.hairline }];
+  const content = (
+    <>
+      {icon && <Icon name={icon} />}
+      <View style={styles.content}>{children}</View>
+      {end ?? (onPress && <Icon name="chevron-right" size={18} />)}
+    </>
+  );
+  if (!onPress) return <View style={frame}>{content}</View>;
+  return (
+    <Pressable
+      role="button"
+      onPress={onPress}
+      style={({ pressed }) => [frame, pressed && { backgroundColor: colors.pressed }]}
+    >
+      {content}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { ...row, gap: space.md, minHeight: TOUCH_TARGET, padding: space.md, borderWidth: 1, marginBottom: -1 },
+  content: { ...fill, gap: space.xs },
+});

@@ -1,0 +1,33 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { Platform, ScrollView, StyleSheet } from 'react-native';
+import { column, fill, space } from '../styles/tokens';
+import { usePullToRefresh } from './pullToRefresh';
+
+/** What every scrolling page shares. In a browser, the keyboard must be able to scroll one that has no controls. */
+export const SCROLLING = {
+  style: fill,
+  keyboardShouldPersistTaps: 'handled',
+  ...(Platform.OS === 'web' && { tabIndex: 0 as const }),
+} as const;
+
+interface Props {
+  refresh?(): Promise<unknown>;
+  centred?: boolean;
+}
+
+export function ScrollPage({ refresh, centred, children }: PropsWithChildren<Props>): ReactElement {
+  return (
+    <ScrollView
+      {...SCROLLING}
+      refreshControl={usePullToRefresh(refresh)}
+      contentContainerStyle={[styles.page, centred && styles.centred]}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { ...column, gap: space.lg, padding: space.lg, paddingBottom: space.xl },
+  centred: { flexGrow: 1, justifyContent: 'center', maxWidth: 440, padding: space.xl },
+});

@@ -1,0 +1,33 @@
+import type { RequestStatus } from '@tenant-resident/contract';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { type Tone, useColors } from '../styles/theme';
+import { RADIUS } from '../styles/tokens';
+import { STATUS_LABELS } from '../utils/text/labels';
+import { Text } from './Text';
+
+export function Tag({ label, tone = 'muted' }: { label: string; tone?: Tone }): ReactElement {
+  return (
+    <View style={[styles.tag, { backgroundColor: useColors()[`${tone}Tint`] }]}>
+      <Text preset="note" color={tone}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const STATUS_TONES: Record<RequestStatus, Tone> = {
+  submitted: 'muted',
+  in_progress: 'info',
+  waiting_resident: 'warning',
+  resolved: 'success',
+  cancelled: 'muted',
+};
+
+export function StatusTag({ status }: { status: RequestStatus }): ReactElement {
+  return <Tag label={STATUS_LABELS[status]} tone={STATUS_TONES[status]} />;
+}
+
+const styles = StyleSheet.create({
+  tag: { maxWidth: '100%', paddingHorizontal: 6, paddingVertical: 1, borderRadius: RADIUS },
+});

@@ -1,0 +1,64 @@
+import type { RequestDetail } from '@tenant-resident/contract';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useColors } from '../styles/theme';
+import { fill, space } from '../styles/tokens';
+import { formatMoment } from '../utils/text/dates';
+import { dotted, STATUS_LABELS } from '../utils/text/labels';
+import { Text } from './Text';
+
+interface EntryProps {
+  by: string;
+  at: string;
+  isStatus: boolean;
+  isLast: boolean;
+}
+
+function Entry({ by, at, isStatus, isLast, children }: PropsWithChildren<EntryProps>): ReactElement {
+  const colors = useColors();
+  const mark = isLast ? colors.accent : colors.outline;
+  return (
+    <View style={styles.entry}>
+      <View style={styles.rail}>
+        <View style={[styles.mark, { borderColor: mark, backgroundColor: isStatus ? mark : colors.surface }]} />
+        {!isLast && <View style={[styles.line, { backgroundColor: colors.outline }]} />}
+      </View>
+      <View style={[fill, !isLast && styles.spaced]}>
+        <Text preset={isStatus ? 'strong' : 'body'} selectable={!isStatus}>
+          {children}
+        </Text>
+        <Text preset="note">{dotted(by, formatMoment(at))}</Text>
+      </View>
+    </View>
+  );
+}
+
+export function Timeline({ request }: { request: RequestDetail }): ReactElement {
+  const { events } = request;
+  return (
+    <View>
+      <Entry by={request.author_name} at={request.created_at} isStatus isLast={events.length === 0}>
+        Request filed
+      </Entry>
+      {events.map((event, index) => (
+        <Entry
+          key={event.id}
+          by={event.by_staff ? `${event.author_name} (staff)` : event.author_name}
+          at={event.created_at}
+          isStatus={event.to_status !== null}
+          isLast={index === events.length - 1}
+        >
+          {event.to_status ? `Status: ${STATUS_LABELS[event.to_status]}` : event.text}
+        </Entry>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  entry: { flexDirection: 'row', gap: space.md },
+  rail: { alignItems: 'center', top: 6 },
+  mark: { width: 11, height: 11, borderWidth: 1.5 },
+  line: { ...fill, width: 1 },
+  spaced: { paddingBottom: space.lg },
+});

@@ -1,0 +1,28 @@
+import type { ProfileChange } from '@tenant-resident/contract';
+import { online } from '../../utils/api/connection';
+import { unregisterDevice } from '../../utils/pushRegistration';
+import { ignore } from '../../utils/storage';
+import { useAuth } from '../auth';
+import { useAccount } from '../session';
+
+interface AccountActions {
+  updateProfile(change: ProfileChange): Promise<void>;
+  signOut(): Promise<void>;
+  deleteAccount(): Promise<void>;
+}
+
+export function useAccountActions(): AccountActions {
+  const { account, tracker, state } = useAccount();
+  const { signOut } = useAuth();
+  return {
+    updateProfile: async (body) => tracker.setUser(await tracker.api('updateMe', { body })),
+    async signOut() {
+      if (online.get() && state.status === 'ready') await unregisterDevice(tracker.api).catch(ignore);
+      await signOut(account);
+    },
+    async deleteAccount() {
+      await tracker.api('deleteMe');
+      await signOut(account);
+    },
+  };
+}

@@ -1,0 +1,96 @@
+import {
+  type InfiniteData,
+  keepPreviousData,
+  type QueryObserverResult,
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+  type UseQueryOptions,
+} from '@tanstack/react-query';
+import type { Page } from '@tenant-resident/contract';
+import { useMemo } from 'react';
+import { online, probe } from '../../utils/api/connection';
+import { failureOf } from '../../utils/api/failure';
+import type { Loadable, LoadStatus, Paged } from '../../utils/loadable';
+
+const FRESH_MS = 2000;
+
+function statusOf(query: QueryObserverResult<unknown>): LoadStatus {
+  if (failureOf(query.error).kind === 'not_found') return 'gone';
+  if (query.isPaused) return 'offline';
+  if (query.isError && !query.isFetching) return 'failed';
+  return query.data === undefined ? 'loading' : 'ready';
+}
+
+/** A fetch waits for the connection, but a pull's spinner should not. */
+async function untilOffline(fetching: Promise<unknown>): Promise<void> {
+  if (!online.get() && !(await probe())) return;
+  let unsubscribe = (): void => undefined;
+  await Promise.race([fetching, new Promise((resolve) => (unsubscribe = online.subscribe(resolve)))]);
+  unsubscribe();
+}
+
+function toLoadable<Data>(query: QueryObserverResult<unknown>, data: Data | undefined): Loadable<Data> {
+  const status = statusOf(query);
+  return {
+    status,
+    // The previous search's results may bridge a wait, but must not pass for this one's.
+    data: status === 'gone' || (query.isPlaceholderData && status !== 'ready') ? undefined : data,
+    refresh: () => untilOffline(query.refetch()),
+    refreshIfStale() {
+      if (!query.isFetching && Date.now() - query.dataUpdatedAt > FRESH_MS) void query.refetch();
+    },
+  };
+}
+
+/** `known` is what a list already says of the record, to show until the record itself is there. */
+export function useRecord<Data, Known = never>(
+  options: UseQueryOptions<Data>,
+  known?: () => Known | undefined,
+): Loadable<Data | Known> {
+  const query = useQuery(options);
+  return toLoadable<Data | Known>(query, query.data ?? known?.());
+}
+
+export function usePages<Item extends { id: string }>(
+  queryKey: string[],
+  fetchPage: (cursor: string | undefined) => Promise<Page<Item>>,
+  { isSearch = false } = {},
+): Paged<Item> {
+  const client = useQueryClient();
+  const query = useInfiniteQuery({
+    queryKey,
+    queryFn: ({ pageParam }) => fetchPage(pageParam ?? undefined),
+    initialPageParam: null as string | null,
+    getNextPageParam: (page) => page.next_cursor,
+    ...(isSearch && { placeholderData: keepPreviousData, meta: { saved: false }, gcTime: 60_000 }),
+  });
+  // A notice whose pin ends between two pages comes in both.
+  const items = useMemo(
+    () =>
+      query.data && [
+        ...new Map(query.data.pages.flatMap((page) => page.items).map((item) => [item.id, item])).values(),
+      ],
+    [query.data],
+  );
+  const loadable = toLoadable(query, items);
+
+  return {
+    ...loadable,
+    refresh() {
+      // A pull starts from the top, and need not fetch every page that was ever scrolled past.
+      if (online.get()) {
+        client.setQueryData<InfiniteData<Page<Item>>>(
+          queryKey,
+          (list) => list && { pages: list.pages.slice(0, 1), pageParams: [null] },
+        );
+      }
+      return loadable.refresh();
+    },
+    hasMore: query.hasNextPage,
+    isFetching: query.isFetching,
+    loadMore() {
+      if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
+    },
+  };
+}

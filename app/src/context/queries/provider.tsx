@@ -1,0 +1,62 @@
+import { focusManager, onlineManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { type PropsWithChildren, type ReactElement, useEffect, useRef, useState } from 'react';
+import { AppState } from 'react-native';
+import { online } from '../../utils/api/connection';
+import { failureOf } from '../../utils/api/failure';
+import { keepSavingQueries, restoreQueries } from '../../utils/savedQueries';
+import { ignore } from '../../utils/storage';
+import { useOutbox } from '../outbox';
+import { useAccount, usePlace } from '../session';
+import { showSent } from './sent';
+
+onlineManager.setEventListener((setOnline) => {
+  setOnline(online.get());
+  return online.subscribe(setOnline);
+});
+focusManager.setEventListener((setFocused) => {
+  const subscription = AppState.addEventListener('change', (state) => setFocused(state === 'active'));
+  return () => subscription.remove();
+});
+
+function createClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      hydrate: { queries: { gcTime: Infinity } },
+      queries: {
+        gcTime: Infinity,
+        // An offline query is not a failed one: its retry waits for the connection.
+        retry(failures, error) {
+          const { kind } = failureOf(error);
+          return kind === 'offline' || (kind === 'dropped' && failures === 0);
+        },
+        retryDelay: 0,
+      },
+    },
+  });
+}
+
+/** One cache for one tenancy. Mount it with the tenancy's id as its key. */
+export function QueryProvider({ children }: PropsWithChildren): ReactElement {
+  const { storage } = useAccount().account;
+  const { session } = usePlace();
+  const outbox = useOutbox();
+  const [client] = useState(createClient);
+  const [restored, setRestored] = useState(false);
+  const scope = [session.tenancy_id, ...session.staff_buildings.map(({ id }) => id)].join();
+  const cachedScope = useRef<string>(undefined);
+
+  useEffect(() => {
+    if (cachedScope.current === undefined)
+      void restoreQueries(client, storage, scope)
+        .catch(ignore)
+        .then(() => setRestored(true));
+    // What was seen with staff rights goes when they do.
+    else if (cachedScope.current !== scope) void client.resetQueries();
+    cachedScope.current = scope;
+    return keepSavingQueries(client, storage, scope);
+  }, [client, storage, scope]);
+
+  useEffect(() => outbox.lastSent.subscribe((sent) => sent && showSent(client, sent)), [outbox, client]);
+
+  return <QueryClientProvider client={client}>{restored && children}</QueryClientProvider>;
+}

@@ -1,0 +1,74 @@
+import type { Building, Session, Unit } from '@tenant-resident/contract';
+import { type PropsWithChildren, type ReactElement, useEffect, useMemo, useState } from 'react';
+import type { Api } from '../utils/api/client';
+import { dropSavedData, type SignedIn } from '../utils/currentAccount';
+import { type SessionState, SessionTracker } from '../utils/sessionTracker';
+import { ignore } from '../utils/storage';
+import { useAuth } from './auth';
+import { useCatchUp, useSignal } from './connection';
+import { createRequiredContext } from './createRequiredContext';
+
+interface AccountState {
+  account: SignedIn;
+  tracker: SessionTracker;
+  state: SessionState;
+}
+
+const [AccountContext, useAccount] = createRequiredContext<AccountState>('SessionProvider');
+export { useAccount };
+
+/** Mount it with the account's uid as its key. */
+export function SessionProvider({ account, children }: PropsWithChildren<{ account: SignedIn }>): ReactElement {
+  const { getToken, endSession } = useAuth();
+  const [tracker] = useState(
+    () =>
+      new SessionTracker(account.storage, {
+        getToken: (forceRefresh) => getToken(account.uid, forceRefresh),
+        onSignedOut: () => void endSession(account.uid).catch(ignore),
+      }),
+  );
+  const state = useSignal(tracker.state);
+
+  useCatchUp(tracker.refresh);
+  useEffect(() => {
+    if (state.status === 'no_home') void dropSavedData(account.storage);
+  }, [state.status, account]);
+
+  const value = useMemo(() => ({ account, tracker, state }), [account, tracker, state]);
+  return <AccountContext value={value}>{children}</AccountContext>;
+}
+
+export const useApi = (): Api => useAccount().tracker.api;
+
+export interface Place {
+  session: Session;
+  /** The one that the tabs show. */
+  building: Building;
+  buildings: Building[];
+  /** The account's own unit, if it is in `building`. */
+  unit: Unit | null;
+  isStaff: boolean;
+  isStaffOf(buildingId: string): boolean;
+  chooseBuilding(id: string): void;
+}
+
+/** For the screens of an account that has a home or a staff building. */
+export function usePlace(): Place {
+  const { state, tracker } = useAccount();
+  if (state.status !== 'ready') throw new Error('There is no session');
+  const { session, buildingId } = state;
+
+  const home = session.building;
+  const buildings = [...(home ? [home] : []), ...session.staff_buildings.filter(({ id }) => id !== home?.id)];
+  const building = buildings.find(({ id }) => id === buildingId) ?? (buildings[0] as Building);
+  const isStaffOf = (id: string): boolean => session.staff_buildings.some((candidate) => candidate.id === id);
+  return {
+    session,
+    building,
+    buildings,
+    unit: building.id === home?.id ? session.unit : null,
+    isStaff: isStaffOf(building.id),
+    isStaffOf,
+    chooseBuilding: (id) => tracker.chooseBuilding(id),
+  };
+}

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { useOutboxItems } from '../../context/outbox';
+import { useAccountActions } from '../../context/queries/account';
+import { counted } from '../../utils/text/labels';
+import { useAction } from '../shared/useAction';
+
+export function SignOutButton(): ReactElement {
+  const { signOut } = useAccountActions();
+  const { running, run } = useAction();
+  const unsent = useOutboxItems().length;
+  const warning = {
+    title: 'Sign out and lose what is unsent?',
+    message: `You have ${counted(unsent, 'unsent item')} on this device. Signing out removes ${unsent > 1 ? 'them' : 'it'} for good.`,
+    confirmLabel: 'Sign out anyway',
+    destructive: true,
+  };
+  return (
+    <Button
+      icon="log-out"
+      label="Sign out"
+      busy={running !== undefined}
+      onPress={() => run('sign-out', signOut, unsent > 0 ? warning : undefined)}
+    />
+  );
+}
+
+const DELETE = {
+  title: 'Delete your account?',
+  message:
+    'Your name, contact details and board comments are removed for good, and you lose access to your home’s documents. Your posts and requests stay, shown as by “Former resident”.',
+  confirmLabel: 'Delete my account',
+  destructive: true,
+};
+
+export function DeleteAccountButton(): ReactElement {
+  const { deleteAccount } = useAccountActions();
+  const { running, run } = useAction();
+  return (
+    <Button
+      preset="danger"
+      label="Delete account"
+      busy={running !== undefined}
+      onPress={() => run('delete', deleteAccount, DELETE)}
+    />
+  );
+}

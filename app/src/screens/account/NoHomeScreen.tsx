@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { Row } from '../../components/Row';
+import { Text } from '../../components/Text';
+import { useFeedback } from '../../context/feedback';
+import { useOutboxItems } from '../../context/outbox';
+import { useAccount } from '../../context/session';
+import { explain } from '../../utils/api/failure';
+import { GatePage } from '../shared/GatePage';
+import { OutboxCards } from '../shared/OutboxCards';
+import { useAction } from '../shared/useAction';
+import { DeleteAccountButton, SignOutButton } from './AccountButtons';
+
+export function NoHomeScreen(): ReactElement {
+  const { account, tracker } = useAccount();
+  const { toast } = useFeedback();
+  const { running, run } = useAction();
+
+  async function checkAgain(): Promise<void> {
+    const failure = await tracker.refresh();
+    if (failure)
+      toast(failure.kind === 'no_access' ? 'There is no invitation for this address yet.' : explain(failure));
+  }
+  return (
+    <GatePage title="No home found">
+      <Text>No home found for this account. Ask your property office for an invitation.</Text>
+      <Row icon="mail">
+        <Text preset="caption">Signed in as</Text>
+        <Text selectable>{account.email ?? 'An account without an e-mail address'}</Text>
+      </Row>
+      <Button
+        preset="primary"
+        label="Check again"
+        busy={running !== undefined}
+        onPress={() => run('check', checkAgain)}
+      />
+      <SignOutButton />
+      <DeleteAccountButton />
+      <OutboxCards items={useOutboxItems()} />
+    </GatePage>
+  );
+}

@@ -1,0 +1,66 @@
+import { type ReactElement, useState } from 'react';
+import { Platform } from 'react-native';
+import { Row } from '../../components/Row';
+import { ScrollPage } from '../../components/ScrollPage';
+import { Section } from '../../components/Section';
+import { Text } from '../../components/Text';
+import { Toggle } from '../../components/Toggle';
+import { useAccountActions } from '../../context/queries/account';
+import { usePlace } from '../../context/session';
+import { dotted, listed } from '../../utils/text/labels';
+import { TabPage } from '../shared/TabPage';
+import { useAction } from '../shared/useAction';
+import { DeleteAccountButton, SignOutButton } from './AccountButtons';
+import { ContactForm } from './ContactForm';
+
+interface ToggleProps {
+  label: string;
+  setting: 'notify_notices' | 'notify_requests' | 'notify_board';
+}
+
+function NotificationToggle({ label, setting }: ToggleProps): ReactElement {
+  const saved = usePlace().session.user[setting];
+  const { updateProfile } = useAccountActions();
+  const { run } = useAction();
+  const [wanted, setWanted] = useState<boolean>();
+
+  async function change(value: boolean): Promise<void> {
+    setWanted(value);
+    await updateProfile({ [setting]: value }).finally(() => setWanted(undefined));
+  }
+  return <Toggle label={label} value={wanted ?? saved} onChange={(value) => run(setting, () => change(value))} />;
+}
+
+export function ProfileScreen(): ReactElement {
+  const { user, unit, building, staff_buildings } = usePlace().session;
+  return (
+    <TabPage title="Profile">
+      <ScrollPage>
+        {unit && building && (
+          <Row icon="home">
+            <Text preset="strong">{`Unit ${unit.label}`}</Text>
+            <Text preset="detail">{dotted(building.name, building.street_line)}</Text>
+          </Row>
+        )}
+        {staff_buildings.length > 0 && (
+          <Row icon="briefcase">
+            <Text preset="strong">Property staff</Text>
+            <Text preset="detail">{listed(staff_buildings.map(({ name }) => name))}</Text>
+          </Row>
+        )}
+        <Section title="Contact details">
+          <ContactForm user={user} />
+        </Section>
+        <Section title={Platform.OS === 'web' ? 'Notifications on your phone' : 'Notifications'}>
+          <NotificationToggle label="Notices" setting="notify_notices" />
+          <NotificationToggle label="Request updates" setting="notify_requests" />
+          <NotificationToggle label="Board replies" setting="notify_board" />
+        </Section>
+        <Section title="Account">
+          <SignOutButton />
+        </Section>
+        <DeleteAccountButton />
+      </ScrollPage>
+    </TabPage>
+  );
+}

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { PagedList } from '../../components/PagedList';
+import { PostRow } from '../../components/PostRow';
+import { Row } from '../../components/Row';
+import { Text } from '../../components/Text';
+import { useOutboxItems } from '../../context/outbox';
+import { usePosts } from '../../context/queries/posts';
+import { usePlace } from '../../context/session';
+import { NOTHING_HERE } from '../../utils/text/labels';
+import { useStack } from '../navigation/routes';
+import { OutboxCards, useEditUnsent } from '../shared/OutboxCards';
+import { TabPage } from '../shared/TabPage';
+
+export function BoardScreen(): ReactElement {
+  const navigation = useStack();
+  const { building, isStaff } = usePlace();
+  const posts = usePosts('feed');
+  const unsent = useOutboxItems().filter(({ kind, payload }) => kind === 'post' && payload.building_id === building.id);
+  const editUnsent = useEditUnsent();
+
+  const create = <Button preset="primary" label="New post" onPress={() => navigation.navigate('NewPost')} />;
+  return (
+    <TabPage title="Board" source={posts} action={create}>
+      <PagedList
+        list={posts}
+        header={
+          <>
+            {isStaff && (
+              <Row icon="flag" onPress={() => navigation.navigate('Review')}>
+                <Text>Reported and hidden posts</Text>
+              </Row>
+            )}
+            <OutboxCards items={unsent} onEdit={editUnsent} />
+          </>
+        }
+        empty={
+          unsent.length > 0
+            ? undefined
+            : {
+                icon: 'message-square',
+                title: NOTHING_HERE,
+                hint: `Be the first to write to everyone in ${building.name}.`,
+              }
+        }
+        renderItem={(post) => <PostRow post={post} onPress={() => navigation.navigate('Post', { id: post.id })} />}
+      />
+    </TabPage>
+  );
+}

@@ -1,0 +1,98 @@
+import type { Comment, Post } from '@tenant-resident/contract';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { LoadState } from '../../components/LoadState';
+import { PagedList } from '../../components/PagedList';
+import { PostTags } from '../../components/PostRow';
+import { Row } from '../../components/Row';
+import { ScrollPage } from '../../components/ScrollPage';
+import { Section } from '../../components/Section';
+import { Text } from '../../components/Text';
+import { useComments, usePost, usePostActions } from '../../context/queries/posts';
+import { usePlace } from '../../context/session';
+import { space } from '../../styles/tokens';
+import { formatMoment } from '../../utils/text/dates';
+import { dotted } from '../../utils/text/labels';
+import type { ScreenProps } from '../navigation/routes';
+import { Composer, useUnsentComments } from '../shared/Composer';
+import { OutboxCards, useEditUnsent } from '../shared/OutboxCards';
+import { PhotoGallery } from '../shared/PhotoGallery';
+import { StackPage } from '../shared/StackPage';
+import { useAction } from '../shared/useAction';
+import { PostActions } from './PostActions';
+
+const DELETE_COMMENT = {
+  title: 'Delete this comment?',
+  message: 'It will be gone for good.',
+  confirmLabel: 'Delete',
+  destructive: true,
+};
+
+function CommentRow({ comment, post }: { comment: Comment; post: Post }): ReactElement {
+  const { session, isStaffOf } = usePlace();
+  const { removeComment } = usePostActions();
+  const { running, run } = useAction();
+  const remove = (comment.author_id === session.user.id || isStaffOf(post.building_id)) && (
+    <Button
+      preset="plain"
+      icon="trash-2"
+      iconOnly
+      label={`Delete the comment by ${comment.author_name}`}
+      busy={running !== undefined}
+      onPress={() => run('delete', () => removeComment(comment), DELETE_COMMENT)}
+    />
+  );
+  return (
+    <Row end={remove}>
+      <Text preset="note">{dotted(comment.author_name, formatMoment(comment.created_at))}</Text>
+      <Text selectable>{comment.text}</Text>
+    </Row>
+  );
+}
+
+function PostHeader({ post }: { post: Post }): ReactElement {
+  return (
+    <View style={{ gap: space.sm, marginBottom: -space.md }}>
+      <PostTags post={post} />
+      <Text preset="heading" level={2} selectable>
+        {post.title}
+      </Text>
+      <Text preset="note">{dotted(post.author_name, formatMoment(post.created_at), post.edited_at && 'edited')}</Text>
+      <Text selectable>{post.body}</Text>
+      {post.photo && <PhotoGallery photos={[post.photo]} />}
+      <PostActions post={post} />
+      <Section title="Comments" />
+    </View>
+  );
+}
+
+export function PostScreen({ route }: ScreenProps<'Post'>): ReactElement {
+  const { id, unsent } = route.params;
+  const source = usePost(id);
+  const comments = useComments(id);
+  const post = source.data;
+  const thread = { ...comments, refresh: () => Promise.all([source.refresh(), comments.refresh()]) };
+  const unsentComments = useUnsentComments(id);
+  const outbox = <OutboxCards items={unsentComments} onEdit={useEditUnsent()} />;
+
+  return (
+    <StackPage source={thread}>
+      {post ? (
+        <PagedList
+          list={thread}
+          header={<PostHeader post={post} />}
+          empty={unsentComments.length > 0 ? undefined : { icon: 'message-circle', title: 'No comments yet.' }}
+          renderItem={(comment) => <CommentRow comment={comment} post={post} />}
+          footer={outbox}
+        />
+      ) : (
+        <ScrollPage>
+          <LoadState source={source} />
+          {outbox}
+        </ScrollPage>
+      )}
+      <Composer on="post" id={id} unsent={unsent} open={post !== undefined} />
+    </StackPage>
+  );
+}

@@ -1,0 +1,34 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
+import { Platform } from 'react-native';
+import { Button } from '../../components/Button';
+import { Text } from '../../components/Text';
+import { useAuth } from '../../context/auth';
+import { dropSavedData } from '../../utils/currentAccount';
+import { reportCrash } from '../../utils/device/crashReports';
+import { GatePage } from '../shared/GatePage';
+
+function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactElement {
+  const { account } = useAuth();
+
+  // The saved copy, or the browser's address, could lead straight into the same fault.
+  async function startOver(): Promise<void> {
+    if (account) await dropSavedData(account.storage);
+    if (Platform.OS === 'web') history.replaceState(null, '', '/');
+    resetErrorBoundary();
+  }
+  return (
+    <GatePage title="Something went wrong">
+      <Text>The app could not show this screen. Anything that is waiting to be sent is still on this device.</Text>
+      <Button preset="primary" label="Back to Home" onPress={startOver} />
+    </GatePage>
+  );
+}
+
+export function CrashBoundary({ children }: PropsWithChildren): ReactElement {
+  return (
+    <ErrorBoundary FallbackComponent={CrashScreen} onError={(error) => reportCrash(error as Error)}>
+      {children}
+    </ErrorBoundary>
+  );
+}

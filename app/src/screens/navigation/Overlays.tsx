@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '../../components/Button';
+import { Dialog } from '../../components/Dialog';
+import { Text } from '../../components/Text';
+import { useShownFeedback } from '../../context/feedback';
+import { useColors } from '../../styles/theme';
+import { RADIUS, space } from '../../styles/tokens';
+
+const ABOVE_BARS = 72;
+
+export function Overlays(): ReactElement {
+  const { toast, question } = useShownFeedback();
+  const { ink } = useColors();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <>
+      <View role="status" style={[styles.toastPlace, { bottom: bottom + ABOVE_BARS }]}>
+        {toast && (
+          <View style={[styles.toast, { backgroundColor: ink }]}>
+            <Text color="ground">{toast.message}</Text>
+          </View>
+        )}
+      </View>
+      {question && (
+        <Dialog title={question.title} onClose={() => question.answer(false)}>
+          <ScrollView contentContainerStyle={styles.question}>
+            <Text style={styles.message}>{question.message}</Text>
+            <Button label={question.cancelLabel ?? 'Cancel'} onPress={() => question.answer(false)} />
+            <Button
+              preset={question.destructive ? 'danger' : 'primary'}
+              label={question.confirmLabel}
+              onPress={() => question.answer(true)}
+            />
+          </ScrollView>
+        </Dialog>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  toastPlace: { position: 'absolute', left: space.lg, right: space.lg, alignItems: 'center', pointerEvents: 'none' },
+  toast: { maxWidth: 480, paddingHorizontal: space.lg, paddingVertical: 10, borderRadius: RADIUS },
+  question: { gap: space.sm },
+  message: { marginBottom: space.sm },
+});

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { LoadState } from '../../components/LoadState';
+import { useAuth } from '../../context/auth';
+import { OutboxProvider } from '../../context/outbox';
+import { QueryProvider } from '../../context/queries/provider';
+import { SessionProvider, useAccount } from '../../context/session';
+import { SignOutButton } from '../account/AccountButtons';
+import { NameScreen } from '../account/NameScreen';
+import { NoHomeScreen } from '../account/NoHomeScreen';
+import { SignInScreen } from '../account/SignInScreen';
+import { GatePage } from '../shared/GatePage';
+import { Navigator } from './Navigator';
+
+function SignedIn(): ReactElement {
+  const { state, tracker } = useAccount();
+  if (state.status === 'no_home') return <NoHomeScreen />;
+  if (state.status !== 'ready') {
+    return (
+      <GatePage>
+        <LoadState source={{ status: state.status, refresh: tracker.refresh }} />
+        {state.status !== 'loading' && <SignOutButton />}
+      </GatePage>
+    );
+  }
+  if (state.session.user.name === null) return <NameScreen />;
+  return (
+    <QueryProvider key={state.session.tenancy_id}>
+      <Navigator />
+    </QueryProvider>
+  );
+}
+
+export function Root(): ReactElement | null {
+  const { account } = useAuth();
+  if (account === undefined) return null;
+  if (account === null) return <SignInScreen />;
+  return (
+    <SessionProvider key={account.uid} account={account}>
+      <OutboxProvider>
+        <SignedIn />
+      </OutboxProvider>
+    </SessionProvider>
+  );
+}

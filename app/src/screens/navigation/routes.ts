@@ -1,0 +1,51 @@
+import { type LinkingOptions, type NavigatorScreenParams, useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+import { Platform } from 'react-native';
+
+export type TabRoutes = {
+  Home: undefined;
+  Documents: undefined;
+  Requests: undefined;
+  Board: undefined;
+  Profile: undefined;
+};
+
+/** Only ids, since a browser shows these in its address bar. `unsent` is a failed Outbox item to edit. */
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Document: { id: string };
+  DocumentForm: undefined;
+  Request: { id: string; unsent?: string };
+  RequestForm: { unsent?: string } | undefined;
+  Post: { id: string; unsent?: string };
+  NewPost: { unsent?: string } | undefined;
+  EditPost: { id: string };
+  Review: undefined;
+  Residents: undefined;
+  Invite: { unit?: string } | undefined;
+};
+
+export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
+
+export const useStack = (): NativeStackNavigationProp<StackRoutes> => useNavigation();
+
+export const linking: LinkingOptions<StackRoutes> = {
+  enabled: Platform.OS === 'web',
+  prefixes: [],
+  config: {
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: { screens: { Home: '', Documents: 'documents', Requests: 'requests', Board: 'board', Profile: 'profile' } },
+      DocumentForm: 'documents/new',
+      Document: 'documents/:id',
+      RequestForm: 'requests/new',
+      Request: 'requests/:id',
+      NewPost: 'board/new',
+      Review: 'board/review',
+      Post: 'board/:id',
+      EditPost: 'board/:id/edit',
+      Residents: 'residents',
+      Invite: 'residents/invite',
+    },
+  },
+};

@@ -1,0 +1,79 @@
+import { isOpen, type ServiceRequest } from '@tenant-resident/contract';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { LoadState, StaleNotice } from '../../components/LoadState';
+import { Notice } from '../../components/Notice';
+import { ScrollPage } from '../../components/ScrollPage';
+import { Section } from '../../components/Section';
+import { StatusTag, Tag } from '../../components/Tag';
+import { Text } from '../../components/Text';
+import { Timeline } from '../../components/Timeline';
+import { useRequest } from '../../context/queries/requests';
+import { usePlace } from '../../context/session';
+import { fill, row, space, wrappingRow } from '../../styles/tokens';
+import { dotted, REQUEST_CATEGORY_LABELS } from '../../utils/text/labels';
+import type { ScreenProps } from '../navigation/routes';
+import { Composer, useUnsentComments } from '../shared/Composer';
+import { OutboxCards, useEditUnsent } from '../shared/OutboxCards';
+import { PhotoGallery } from '../shared/PhotoGallery';
+import { StackPage } from '../shared/StackPage';
+import { StatusActions } from './StatusActions';
+
+function Summary({ request }: { request: ServiceRequest }): ReactElement {
+  const { session, buildings } = usePlace();
+  // A push can open a request from a building other than the chosen one.
+  const building = buildings.length > 1 && buildings.find(({ id }) => id === request.building_id)?.name;
+  const waitsForMe =
+    request.status === 'waiting_resident' && request.unit_id === session.unit?.id && !request.former_household;
+  return (
+    <View style={{ gap: space.sm }}>
+      <View style={wrappingRow}>
+        <StatusTag status={request.status} />
+        <Text preset="note">
+          {dotted(REQUEST_CATEGORY_LABELS[request.category], building, `Unit ${request.unit_label}`)}
+        </Text>
+        {request.former_household && <Tag label="Former household" tone="warning" />}
+      </View>
+      <Text preset="heading" level={2} selectable>
+        {request.title}
+      </Text>
+      <Text selectable>{request.description}</Text>
+      <View style={row}>
+        <Icon name={request.access_allowed ? 'unlock' : 'lock'} size={16} />
+        <Text preset="detail" style={fill}>
+          {request.access_allowed ? 'Access allowed when absent' : 'No access when absent'}
+        </Text>
+      </View>
+      {waitsForMe && <Notice tone="warning" icon="message-circle" text="The office is waiting for your reply." />}
+    </View>
+  );
+}
+
+export function RequestScreen({ route }: ScreenProps<'Request'>): ReactElement {
+  const { id, unsent } = route.params;
+  const source = useRequest(id);
+  const request = source.data;
+  const detail = request && 'events' in request ? request : undefined;
+  return (
+    <StackPage source={source}>
+      <ScrollPage refresh={source.refresh}>
+        {detail && <StaleNotice source={source} />}
+        {request && <Summary request={request} />}
+        {detail ? (
+          <>
+            <PhotoGallery photos={detail.photos} />
+            <StatusActions request={detail} />
+            <Section title="Timeline">
+              <Timeline request={detail} />
+            </Section>
+          </>
+        ) : (
+          <LoadState source={source} />
+        )}
+        <OutboxCards items={useUnsentComments(id)} onEdit={useEditUnsent()} />
+      </ScrollPage>
+      <Composer on="request" id={id} unsent={unsent} open={request !== undefined && isOpen(request.status)} />
+    </StackPage>
+  );
+}

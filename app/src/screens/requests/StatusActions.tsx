@@ -1,0 +1,49 @@
+import { LIMITS, type RequestDetail, type RequestStatus } from '@tenant-resident/contract';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import type { Question } from '../../context/feedback';
+import { useChangeStatus } from '../../context/queries/requests';
+import { wrappingRow } from '../../styles/tokens';
+import { STATUS_LABELS } from '../../utils/text/labels';
+import { useAction } from '../shared/useAction';
+
+/** For the changes that their maker cannot take back. */
+const QUESTIONS: Partial<Record<RequestStatus, Question>> = {
+  cancelled: {
+    title: 'Cancel this request?',
+    message: 'The office will not work on it, and it cannot be reopened.',
+    confirmLabel: 'Cancel request',
+    cancelLabel: 'Keep request',
+    destructive: true,
+  },
+  resolved: {
+    title: 'Mark as resolved?',
+    message: `It will take no more comments. Only the household can reopen it, for ${LIMITS.reopenDays} days.`,
+    confirmLabel: 'Mark resolved',
+  },
+};
+
+function labelOf(from: RequestStatus, to: RequestStatus): string {
+  if (to === 'cancelled') return 'Cancel request';
+  return from === 'resolved' ? 'Reopen request' : `Mark ${STATUS_LABELS[to].toLowerCase()}`;
+}
+
+export function StatusActions({ request }: { request: RequestDetail }): ReactElement | null {
+  const changeStatus = useChangeStatus(request.id);
+  const { running, run } = useAction();
+  if (request.next_statuses.length === 0) return null;
+  return (
+    <View style={wrappingRow}>
+      {request.next_statuses.map((to) => (
+        <Button
+          key={to}
+          preset={to === 'cancelled' ? 'danger' : 'secondary'}
+          label={labelOf(request.status, to)}
+          busy={running === to}
+          onPress={() => run(to, () => changeStatus(to), QUESTIONS[to])}
+        />
+      ))}
+    </View>
+  );
+}

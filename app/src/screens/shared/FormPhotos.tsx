@@ -1,0 +1,77 @@
+import { type ReactElement, useState } from 'react';
+import { type FieldValues, useController } from 'react-hook-form';
+import { Linking, View } from 'react-native';
+import { z } from 'zod';
+import { Button } from '../../components/Button';
+import { Field } from '../../components/Field';
+import { Notice } from '../../components/Notice';
+import { PictureGrid } from '../../components/Picture';
+import { useFeedback } from '../../context/feedback';
+import { wrappingRow } from '../../styles/tokens';
+import { photoPicker } from '../../utils/device/photoPicker';
+import type { LocalFile, PhotoSource } from '../../utils/device/types';
+import { counted } from '../../utils/text/labels';
+import type { Bound } from './fields';
+import { useAction } from './useAction';
+
+export const Photos = z.custom<LocalFile[]>();
+
+const SOURCES = {
+  camera: { label: 'Take photo', icon: 'camera', what: 'the camera' },
+  library: { label: 'Add photo', icon: 'image', what: 'your photos' },
+} as const;
+
+export function FormPhotos<Values extends FieldValues, Output>({
+  control,
+  name,
+  label,
+  max,
+}: Bound<Values, Output> & { max: number }): ReactElement {
+  const { field, fieldState } = useController({ control, name });
+  const { toast } = useFeedback();
+  const { running, run } = useAction();
+  const [problem, setProblem] = useState<PhotoSource | 'unreadable'>();
+  const photos: LocalFile[] = field.value;
+  const room = max - photos.length;
+
+  async function pick(source: PhotoSource): Promise<void> {
+    const picked = await photoPicker.pick(source, room);
+    if (typeof picked === 'string') return setProblem(picked === 'denied' ? source : picked);
+    setProblem(undefined);
+    // Some Android pickers ignore the limit.
+    if (picked.length > room) toast(`There is room for ${counted(max, 'photo')}. The rest were left out.`);
+    field.onChange([...photos, ...picked.slice(0, room)]);
+  }
+
+  const error =
+    problem === 'unreadable' ? 'This photo could not be read. Choose a JPEG or PNG.' : fieldState.error?.message;
+  return (
+    <Field label={label} error={error}>
+      <PictureGrid
+        uris={photos.map(({ uri }) => uri)}
+        onRemove={(index) => field.onChange(photos.filter((_, other) => other !== index))}
+      />
+      {room > 0 && (
+        <View style={wrappingRow}>
+          {photoPicker.sources.map((source) => (
+            <Button
+              key={source}
+              {...SOURCES[source]}
+              busy={running === source}
+              onPress={() => run(source, () => pick(source))}
+            />
+          ))}
+        </View>
+      )}
+      {problem && problem !== 'unreadable' && (
+        <Notice
+          tone="warning"
+          icon="camera-off"
+          text={`The app may not use ${SOURCES[problem].what}. Allow it in Settings, or go on without a photo.`}
+        >
+          <Button label="Open settings" onPress={Linking.openSettings} />
+        </Notice>
+      )}
+    </Field>
+  );
+}

@@ -1,0 +1,28 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { KeyboardAvoidingView } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { FloorPlan } from '../../components/FloorPlan';
+import { ScrollPage } from '../../components/ScrollPage';
+import { Text } from '../../components/Text';
+import { fill } from '../../styles/tokens';
+
+/** A page that stands before the tabs. */
+export function GatePage({ title, children }: PropsWithChildren<{ title?: string }>): ReactElement {
+  return (
+    <KeyboardAvoidingView behavior="padding" role="main" style={fill}>
+      <SafeAreaView style={fill}>
+        <ScrollPage centred>
+          {title && (
+            <>
+              <FloorPlan width={220} />
+              <Text preset="title" level={1}>
+                {title}
+              </Text>
+            </>
+          )}
+          {children}
+        </ScrollPage>
+      </SafeAreaView>
+    </KeyboardAvoidingView>
+  );
+}

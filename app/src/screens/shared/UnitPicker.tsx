@@ -1,0 +1,28 @@
+import type { UnitRoster } from '@tenant-resident/contract';
+import type { ReactElement } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import type { Option } from '../../components/Choices';
+import { LoadState } from '../../components/LoadState';
+import type { Paged } from '../../utils/loadable';
+import { householdNames, listed } from '../../utils/text/labels';
+import { type Bound, FormPicker } from './fields';
+
+interface Props {
+  units: Paged<UnitRoster>;
+  /** Offered before the units. */
+  first?: Option;
+}
+
+export function UnitPicker<Values extends FieldValues, Output>({
+  units,
+  first,
+  ...field
+}: Bound<Values, Output> & Props): ReactElement {
+  if (!units.data) return <LoadState source={units} />;
+  const options = units.data.map((unit) => ({
+    value: unit.id,
+    label: `Unit ${unit.label}`,
+    detail: listed(householdNames(unit)) || 'Vacant',
+  }));
+  return <FormPicker {...field} options={first ? [first, ...options] : options} />;
+}

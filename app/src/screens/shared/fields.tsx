@@ -1,0 +1,86 @@
+import type { ReactElement } from 'react';
+import { type Control, type FieldValues, type Path, useController } from 'react-hook-form';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Choices, type Option } from '../../components/Choices';
+import { Field, FieldError } from '../../components/Field';
+import { PickerField } from '../../components/Picker';
+import { UploadProgress } from '../../components/Progress';
+import { TextField, type TextFieldProps } from '../../components/TextField';
+import { Toggle } from '../../components/Toggle';
+import { space } from '../../styles/tokens';
+import type { Submit } from './useSubmit';
+
+export interface Bound<Values extends FieldValues, Output> {
+  control: Control<Values, unknown, Output>;
+  name: Path<Values>;
+  label: string;
+  hint?: string;
+}
+
+export function FormText<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...props
+}: Bound<Values, Output> & TextFieldProps): ReactElement {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+    formState,
+  } = useController({ control, name });
+  return (
+    <TextField
+      {...props}
+      ref={ref}
+      value={value ?? ''}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      error={fieldState.error?.message}
+      // What is typed during the upload would not be part of it.
+      readOnly={formState.isSubmitting}
+    />
+  );
+}
+
+export function FormChoices<Values extends FieldValues, Output>({
+  control,
+  name,
+  label,
+  options,
+}: Bound<Values, Output> & { options: Option[] }): ReactElement {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <Field label={label} error={fieldState.error?.message}>
+      <Choices label={label} options={options} value={field.value} onChange={field.onChange} />
+    </Field>
+  );
+}
+
+export function FormPicker<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...props
+}: Bound<Values, Output> & { options: Option[] }): ReactElement {
+  const { field, fieldState } = useController({ control, name });
+  return <PickerField {...props} value={field.value} onChange={field.onChange} error={fieldState.error?.message} />;
+}
+
+export function FormToggle<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...props
+}: Bound<Values, Output>): ReactElement {
+  const { field } = useController({ control, name });
+  return <Toggle {...props} value={Boolean(field.value)} onChange={field.onChange} />;
+}
+
+export function SubmitButton({ label, submit, busy, errorCount, progress }: Submit & { label: string }): ReactElement {
+  return (
+    <View style={{ gap: space.sm }}>
+      {progress !== undefined && <UploadProgress share={progress} />}
+      {/* On a small screen, the field in question can be out of sight. */}
+      {errorCount > 0 && <FieldError error={`Check the marked ${errorCount > 1 ? 'fields' : 'field'} above.`} />}
+      <Button preset="primary" label={label} busy={busy} onPress={submit} />
+    </View>
+  );
+}

@@ -1,0 +1,41 @@
+import { useState } from 'react';
+import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
+import { failureOf } from '../../utils/api/failure';
+import { useAction } from './useAction';
+
+export interface Submit {
+  submit(): Promise<void>;
+  busy: boolean;
+  errorCount: number;
+  /** From 0 to 1 while files are going up. */
+  progress: number | undefined;
+}
+
+/** Validates, then sends once. The server's field errors show inline, other failures as a toast, and the form keeps its values. */
+export function useSubmit<Values extends FieldValues, Output>(
+  form: UseFormReturn<Values, unknown, Output>,
+  send: (values: Output, onProgress: (share: number) => void) => Promise<unknown>,
+): Submit {
+  const { running, run } = useAction();
+  const [progress, setProgress] = useState<number>();
+
+  async function sendValid(values: Output): Promise<void> {
+    try {
+      await send(values, setProgress);
+    } catch (error) {
+      const failure = failureOf(error);
+      const errors = failure.kind === 'invalid' ? Object.entries(failure.fields) : [];
+      const inline = errors.filter(([name]) => name in form.getValues());
+      if (inline.length === 0) throw error;
+      for (const [name, message] of inline) form.setError(name as Path<Values>, { message }, { shouldFocus: true });
+    } finally {
+      setProgress(undefined);
+    }
+  }
+  return {
+    submit: () => run('submit', form.handleSubmit(sendValid)),
+    busy: running !== undefined,
+    errorCount: Object.keys(form.formState.errors).length,
+    progress,
+  };
+}

@@ -1,0 +1,72 @@
+import { type ClientConfig, errorCode } from '@tenant-resident/contract';
+import { connectAuth } from '../device/auth';
+import { startCrashReports } from '../device/crashReports';
+import type { Auth } from '../device/types';
+import { deviceStorage, ignore } from '../storage';
+import { createApi } from './client';
+import { online } from './connection';
+import { ApiFailure } from './failure';
+
+const CONFIG = 'config';
+const TOKEN_TIMEOUT_MS = 15_000;
+// Only these say that the account or its session is gone. A missing network has several codes, auth/unknown among them.
+const SESSION_ENDED = [
+  'user-token-expired',
+  'invalid-user-token',
+  'user-disabled',
+  'user-not-found',
+  'no-current-user',
+];
+
+export interface Identity {
+  auth: Auth;
+  config: ClientConfig;
+}
+
+async function loadConfig(): Promise<ClientConfig> {
+  const saved = await deviceStorage.read<ClientConfig>(CONFIG).catch(ignore);
+  const fresh = createApi()('config');
+  fresh.then((config) => deviceStorage.write(CONFIG, config)).catch(ignore);
+  if (!saved) return fresh;
+  // The emulator's address can change with each start, whereas a real project's settings can wait for the next launch.
+  return saved.auth_emulator_url ? fresh.catch(() => saved) : saved;
+}
+
+/** Connects to Firebase once, and tries anew on each call until that has worked. */
+export function createIdentityLoader(): () => Promise<Identity> {
+  let loading: Promise<Identity> | undefined;
+  return () =>
+    (loading ??= loadConfig().then(
+      (config) => {
+        startCrashReports(config);
+        return { auth: connectAuth(config), config };
+      },
+      (error: unknown) => {
+        loading = undefined;
+        throw error;
+      },
+    ));
+}
+
+export async function tokenOf(auth: Auth, uid: string, forceRefresh: boolean): Promise<string> {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  try {
+    const timeout = new Promise<never>((_, reject) => (timer = setTimeout(reject, TOKEN_TIMEOUT_MS)));
+    const token = await Promise.race([auth.getToken(uid, forceRefresh), timeout]);
+    if (token) return token;
+  } catch (error) {
+    if (!SESSION_ENDED.some((code) => errorCode(error) === `auth/${code}`)) {
+      // Also where our own server answers, since no call can be made without a token. The next probe ends it.
+      online.set(false);
+      throw new ApiFailure({ kind: 'offline' });
+    }
+  } finally {
+    clearTimeout(timer);
+  }
+  throw new ApiFailure({ kind: 'signed_out' });
+}
+
+/** What the Auth emulator takes in place of a provider's token. */
+export function emulatorClaims(email: string): string {
+  return JSON.stringify({ sub: email, email, email_verified: true });
+}

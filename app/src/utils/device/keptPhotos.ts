@@ -1,0 +1,24 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import type { KeptPhotos } from './types';
+
+/** Items store names and not addresses, because iOS moves the app's folder with each update. */
+export function keptPhotosOf(uid: string): KeptPhotos {
+  const folder = new Directory(Paths.document, 'outbox', uid);
+  return {
+    async keep(name, photo) {
+      folder.create({ intermediates: true, idempotent: true });
+      await new File(photo.uri).copy(new File(folder, name));
+    },
+    async open(name) {
+      const file = new File(folder, name);
+      return file.exists ? { uri: file.uri, type: 'image/jpeg' } : undefined;
+    },
+    async remove(name) {
+      const file = new File(folder, name);
+      if (file.exists) file.delete();
+    },
+    async removeAll() {
+      if (folder.exists) folder.delete();
+    },
+  };
+}

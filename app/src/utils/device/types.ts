@@ -1,0 +1,65 @@
+// What each adapter in this folder offers. A native file and its .web.ts twin satisfy the same type.
+import type { ClientConfig, PushData } from '@tenant-resident/contract';
+
+export interface Account {
+  uid: string;
+  email: string | null;
+}
+
+export interface Auth {
+  watch(listener: (account: Account | null) => void): () => void;
+  signInWithProvider(): Promise<unknown>;
+  /** Only the Auth emulator accepts this. */
+  signInWithClaims(claims: string): Promise<unknown>;
+  /** Null if that user is not the one signed in. */
+  getToken(uid: string, forceRefresh: boolean): Promise<string | null>;
+  signOut(): Promise<void>;
+}
+export type ConnectAuth = (config: ClientConfig) => Auth;
+
+export interface LocalFile {
+  uri: string;
+  type: string;
+  /** A browser uploads this. A phone uploads from `uri`. */
+  blob?: Blob;
+}
+
+export type PhotoSource = 'library' | 'camera';
+export type PickedPhotos = LocalFile[] | 'denied' | 'unreadable';
+
+export interface PhotoPicker {
+  sources: PhotoSource[];
+  /** Scaled and compressed. Empty if the user cancels. */
+  pick(source: PhotoSource, limit: number): Promise<PickedPhotos>;
+}
+
+/** Private, lasting copies of one account's queued photos. */
+export interface KeptPhotos {
+  keep(name: string, photo: LocalFile): Promise<void>;
+  open(name: string): Promise<LocalFile | undefined>;
+  remove(name: string): Promise<void>;
+  removeAll(): Promise<void>;
+}
+
+export interface Downloads {
+  save(url: string, fileName: string): Promise<void>;
+  /** Removes the app's copies of documents and photos. */
+  clear(): Promise<void>;
+}
+
+export interface Push {
+  /** Asks for permission if it may. A token comes either way, so that allowing it later in Settings is enough. */
+  getToken(): Promise<string | null>;
+  deleteToken(): Promise<void>;
+  onTokenRefresh(listener: () => void): () => void;
+  /** Also shows the message, which the system does not do while the app is open. */
+  onMessage(listener: () => void): () => void;
+  /** Also reports the tap that started the app. */
+  onTap(listener: (data: PushData) => void): () => void;
+}
+
+export type WatchNetwork = (listener: (connected: boolean) => void) => () => void;
+export type ShareText = (text: string) => Promise<'shared' | 'copied'>;
+export type StartCrashReports = (config: ClientConfig) => void;
+export type ReportCrash = (error: Error) => void;
+export type WarnBeforeUnload = () => () => void;

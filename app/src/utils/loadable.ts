@@ -1,0 +1,17 @@
+/** `offline` and `failed` can come with saved data. `gone` never does. */
+export type LoadStatus = 'loading' | 'ready' | 'offline' | 'failed' | 'gone';
+
+export interface Loadable<Data> {
+  data: Data | undefined;
+  status: LoadStatus;
+  /** Fetches again, as a pull does. */
+  refresh(): Promise<unknown>;
+  /** Fetches again unless the data is only seconds old. */
+  refreshIfStale(): void;
+}
+
+export interface Paged<Item> extends Loadable<Item[]> {
+  hasMore: boolean;
+  isFetching: boolean;
+  loadMore(): void;
+}

@@ -1,0 +1,82 @@
+import type { RouteName, Session, User } from '@tenant-resident/contract';
+import { type Api, createApi } from './api/client';
+import { type Failure, failureOf } from './api/failure';
+import { Signal } from './signal';
+import { ignore, SAVED, type Storage } from './storage';
+
+const KEY = `${SAVED}session`;
+
+export type SessionState =
+  { status: 'loading' | 'offline' | 'failed' | 'no_home' } | { status: 'ready'; session: Session; buildingId?: string };
+
+interface Credentials {
+  getToken(forceRefresh: boolean): Promise<string>;
+  onSignedOut(): void;
+}
+
+/** Knows an account's home and rights: from the device at first, then from the server and from each refusal. */
+export class SessionTracker {
+  readonly state = new Signal<SessionState>({ status: 'loading' });
+  readonly api: Api;
+  private readonly restored: Promise<void>;
+  private refreshing: Promise<Failure | undefined> | undefined;
+  private profileChanges = 0;
+
+  constructor(
+    private readonly storage: Storage,
+    private readonly credentials: Credentials,
+  ) {
+    this.api = createApi({ getToken: credentials.getToken, onFailure: (failure, route) => this.react(failure, route) });
+    this.restored = storage.read<SessionState>(KEY).then((saved) => saved && this.state.set(saved), ignore);
+  }
+
+  /** Resolves to the failure, if there was one. */
+  readonly refresh = (): Promise<Failure | undefined> =>
+    (this.refreshing ??= this.fetchSession().finally(() => (this.refreshing = undefined)));
+
+  setUser(user: User): void {
+    const state = this.state.get();
+    this.profileChanges += 1;
+    if (state.status === 'ready') this.save({ ...state, session: { ...state.session, user } });
+  }
+
+  chooseBuilding(buildingId: string): void {
+    const state = this.state.get();
+    if (state.status === 'ready') this.save({ ...state, buildingId });
+  }
+
+  private async fetchSession(): Promise<Failure | undefined> {
+    await this.restored;
+    const changesBefore = this.profileChanges;
+    try {
+      const session = await this.api('createSession');
+      const state = this.state.get();
+      if (state.status !== 'ready') this.save({ status: 'ready', session });
+      // A profile saved while this was under way is newer than the one in the answer.
+      else
+        this.save({
+          ...state,
+          session: changesBefore === this.profileChanges ? session : { ...session, user: state.session.user },
+        });
+      return undefined;
+    } catch (error) {
+      const failure = failureOf(error);
+      const { status } = this.state.get();
+      if (status !== 'ready' && status !== 'no_home')
+        this.state.set({ status: failure.kind === 'offline' ? 'offline' : 'failed' });
+      return failure;
+    }
+  }
+
+  private save(state: SessionState): void {
+    this.state.set(state);
+    this.storage.write(KEY, state).catch(ignore);
+  }
+
+  private react({ kind }: Failure, route: RouteName): void {
+    if (kind === 'signed_out') this.credentials.onSignedOut();
+    if (kind === 'no_access') this.state.set({ status: 'no_home' });
+    // A new invitation may be waiting, or the account has lost one of several buildings.
+    if ((kind === 'no_access' || kind === 'not_found') && route !== 'createSession') void this.refresh();
+  }
+}
