@@ -33,8 +33,9 @@ export function Tabs(): ReactElement {
           tabBarPosition: 'left',
           tabBarStyle: { minWidth: 220, width: 220 },
           tabBarItemStyle: { borderRadius: RADIUS },
+          tabBarIconStyle: { height: 30 },
           tabBarActiveBackgroundColor: colors.accentTint,
-          tabBarLabelStyle: { fontFamily: fonts.bold, fontSize: 15, lineHeight: 24 },
+          tabBarLabelStyle: { fontFamily: fonts.bold, fontSize: 15 },
         }
       : {
           tabBarLabelPosition: 'below-icon',

@@ -1,0 +1,16 @@
+import { listeners } from './listeners';
+
+export const AndroidImportance = { HIGH: 4 };
+export const EventType = { DISMISSED: 0, PRESS: 1 };
+export const tray = { foreground: listeners(), background: listeners() };
+
+export default {
+  createChannels: jest.fn(async () => undefined),
+  // The user says no. A push would not be shown, but nothing else may depend on it.
+  requestPermission: jest.fn(async () => ({ authorizationStatus: 0 })),
+  displayNotification: jest.fn(async () => undefined),
+  cancelAllNotifications: jest.fn(async () => undefined),
+  getInitialNotification: jest.fn(async () => null),
+  onForegroundEvent: tray.foreground.add,
+  onBackgroundEvent: tray.background.add,
+};

@@ -1,0 +1,125 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { prepareLaunch } from '../src/utils/device/launch';
+import { auth } from './native/auth';
+import { fcm } from './native/messaging';
+import notifee, { EventType, tray } from './native/notifee';
+import { wire } from './native/xhr';
+import { office, POST, REQUEST } from './support/office';
+import { launch, launchAs, moveIn, sees, setConnected, signIn, stored, tap, writePost } from './support/phone';
+
+beforeAll(prepareLaunch);
+
+const profileWrites = () => wire.calls.filter(({ method, status }) => method === 'PATCH' && status === 200);
+const registered = (times = 1) => waitFor(() => expect(profileWrites()).toHaveLength(times));
+const notify = (staff) => office.call(staff, 'createPost', { body: { ...POST, is_notice: true } });
+
+/** Opens the app, has staff move a request on, and returns the message that firebase-admin handed to FCM. */
+async function statusPush() {
+  const { staff, resident } = await moveIn();
+  const { id } = await office.call(resident, 'createRequest', { body: REQUEST });
+  await launchAs(resident);
+  await registered();
+  await office.call(staff, 'createRequestEvent', { params: { id }, body: { to_status: 'in_progress' } });
+  const [message] = await office.pushesTo(fcm.token);
+  return message;
+}
+
+test('in the foreground, a message refreshes the screen and is shown through Notifee, and its tap opens the request', async () => {
+  const message = await statusPush();
+  expect(notifee.requestPermission).toHaveBeenCalledTimes(1);
+  expect(notifee.createChannels.mock.calls[0][0].map(({ id }) => id)).toContain(
+    message.android.notification.channel_id,
+  );
+
+  await act(() => fcm.messages.emit(message));
+  await sees('In progress');
+  const [[notification]] = notifee.displayNotification.mock.calls;
+  expect(notification).toMatchObject({
+    ...message.notification,
+    android: { channelId: 'request', pressAction: { id: 'default' } },
+  });
+
+  await act(() => tray.foreground.emit({ type: EventType.DISMISSED, detail: { notification } }));
+  expect(screen.queryByText('Timeline')).toBeNull();
+  await act(() => tray.foreground.emit({ type: EventType.PRESS, detail: { notification } }));
+  await sees('Status: In progress');
+});
+
+test('from the background, a tap that both libraries report opens the request once', async () => {
+  const message = await statusPush();
+  await act(() => fcm.openings.emit(message));
+  await act(() => tray.background.emit({ type: EventType.PRESS, detail: { notification: message } }));
+  await sees('Status: In progress');
+  expect(screen.getAllByText('Timeline', { includeHiddenElements: true })).toHaveLength(1);
+});
+
+test.each([
+  ['Firebase', (message) => (fcm.launchedBy = message)],
+  ['Notifee', (notification) => notifee.getInitialNotification.mockResolvedValueOnce({ notification })],
+  [
+    "Notifee's background event",
+    (notification) => tray.background.emit({ type: EventType.PRESS, detail: { notification } }),
+  ],
+])('at a cold start, a tap from %s opens the request', async (_, tapWhileClosed) => {
+  const message = await statusPush();
+  screen.unmount();
+  await tapWhileClosed(message);
+  launch();
+  await sees('Status: In progress');
+});
+
+test("a refreshed token is registered, a notice's tap opens its post, and a toggle stops the next", async () => {
+  const { staff, resident } = await moveIn();
+  await launchAs(resident);
+  await registered();
+  fcm.token += '-refreshed';
+  await fcm.refreshes.emit(fcm.token);
+  await registered(2);
+  await notify(staff);
+
+  await tap('Profile');
+  await tap('Notices');
+  await registered(3);
+  await notify(staff);
+
+  const messages = await office.pushesTo(fcm.token);
+  expect(messages).toHaveLength(1);
+  await act(() => fcm.openings.emit(messages[0]));
+  await sees('No comments yet.');
+});
+
+test('signing out drops the device', async () => {
+  const { staff, resident } = await moveIn();
+  const { token } = fcm;
+  await launchAs(resident);
+  await registered();
+  await tap('Profile');
+  await tap('Sign out');
+  await sees('Sign in');
+  await notify(staff);
+  expect(await office.pushesTo(token)).toEqual([]);
+});
+
+test("after a sign-out offline, the next account gets neither the first one's queued post nor its pushes", async () => {
+  const [first, second] = [await moveIn(), await moveIn()];
+  await launchAs(first.resident);
+  await registered();
+  await setConnected(false);
+  await writePost('Of the first');
+  await tap('Publish');
+  await sees('Pending');
+  await tap('Profile');
+  await tap('Sign out');
+  await tap('Sign out anyway');
+  await waitFor(() => expect(auth.currentUser).toBeNull());
+
+  await setConnected(true);
+  await signIn(second.resident);
+  await registered(2);
+  expect(await stored()).not.toContain('Of the first');
+
+  const [, forSecond] = [await notify(first.staff), await notify(second.staff)];
+  expect((await office.pushesTo(fcm.token)).map(({ data }) => data.id)).toEqual([forSecond.id]);
+  for (const { staff } of [first, second])
+    expect((await office.call(staff, 'listPosts')).items).toMatchObject([{ is_notice: true }]);
+});

@@ -1,0 +1,87 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { getDocumentAsync } from 'expo-document-picker';
+import { Share } from 'react-native';
+import { disk } from './native/fileSystem';
+import { office, POST, REQUEST } from './support/office';
+import { fill, launchAs, moveIn, open, sees, tap, writePost } from './support/phone';
+
+test('staff upload a PDF for one unit, after one that is too large', async () => {
+  const { staff, resident } = await moveIn();
+  const pick = (size) =>
+    getDocumentAsync.mockResolvedValueOnce({ assets: [{ uri: 'file:///cache/lease.pdf', name: 'lease.pdf', size }] });
+  disk.set('file:///cache/lease.pdf', Buffer.from(await office.sample('pdf'), 'base64'));
+  await launchAs(staff);
+  await tap('Documents');
+  await tap('Upload');
+  pick(21 * 1024 * 1024);
+  await tap('Choose PDF');
+  await sees('A PDF can be at most 20 MB.');
+
+  pick(900);
+  await tap('Choose another PDF');
+  await fill({ Title: 'Lease of 3B' });
+  await tap('Lease');
+  await tap(/^Audience/);
+  await open('Unit 3B');
+  await tap('Upload document');
+  await sees('Uploaded.');
+  expect((await office.call(resident, 'listDocuments')).items).toMatchObject([
+    { title: 'Lease of 3B', unit_label: '3B' },
+  ]);
+});
+
+test("a notice is pinned to the end of the picked day in the phone's time zone, and edits leave it there", async () => {
+  const { staff } = await moveIn();
+  await launchAs(staff);
+  await writePost('Water off');
+  await tap('Official notice');
+  await tap('Unpin after a date');
+  fireEvent(screen.UNSAFE_getByType('DatePicker'), 'dateChange', new Date('2024-01-05T21:30:00-08:00'));
+  await tap('Publish');
+  await sees('Published.');
+
+  await open('Water off');
+  for (const Title of ['Water off today', 'Water off until noon']) {
+    await tap('Edit post');
+    await fill({ Title });
+    await tap('Save changes');
+    await waitFor(() => expect(screen.queryByLabelText('Save changes')).toBeNull());
+  }
+  expect((await office.call(staff, 'listPosts')).items).toMatchObject([
+    { title: 'Water off until noon', pinned_until: '2024-01-06T07:59:59.999Z' },
+  ]);
+});
+
+test('staff invite, and pass the text on through the share sheet', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  await launchAs((await moveIn()).staff);
+  await open('Residents');
+  await sees('Tenant of 3B');
+  await tap('Invite to 4A');
+  await fill({ 'E-mail': ' New.Tenant@Example.org ' });
+  await tap('Create invitation');
+  await tap('Share text');
+  await waitFor(() =>
+    expect(share).toHaveBeenCalledWith({ message: expect.stringMatching(/unit 4A.*as new\.tenant@example\.org/) }),
+  );
+});
+
+test('staff move a request on, and dismiss a report', async () => {
+  const { staff, resident } = await moveIn();
+  await office.call(resident, 'createRequest', { body: REQUEST });
+  const { id } = await office.call(resident, 'createPost', { body: POST });
+  await office.call(resident, 'reportPost', { params: { id } });
+
+  await launchAs(staff);
+  await open(REQUEST.title);
+  await tap('Mark in progress');
+  await sees('Status: In progress');
+  screen.unmount();
+
+  await launchAs(staff);
+  await tap('Board');
+  await open('Reported and hidden posts');
+  await open('1 report');
+  await tap('Dismiss reports');
+  await waitFor(async () => expect((await office.call(staff, 'getPost', { params: { id } })).report_count).toBe(0));
+});

@@ -1,0 +1,43 @@
+// The real server in a process of its own, since Jest's has a phone's globals. Tests steer it through `office.ts`.
+import { startAuthEmulator } from '../../../scripts/lib/authEmulator';
+import { serveOnLoopback } from '../../../server/test/support/loopback';
+import { samplePdf, samplePhoto } from '../../../server/test/support/samples';
+import { createWorld } from '../../../server/test/support/world';
+
+const emulator = await startAuthEmulator();
+const world = await createWorld({ emulator: emulator.environment });
+const buildings = new Map();
+
+const actions = {
+  async addBuilding() {
+    const building = await world.addBuilding();
+    buildings.set(building.id, building);
+    return { id: building.id, units: building.units, staff: { email: building.staff.email } };
+  },
+  async moveIn(building, label) {
+    const { email, uid, tenancyId } = await buildings.get(building.id).moveIn(label);
+    return { email, uid, tenancyId };
+  },
+  async signIn(email) {
+    const { uid, token } = await world.signIn(email);
+    return { uid, token, email };
+  },
+  async call({ email }, route, { withFile, ...input } = {}) {
+    const files = withFile && [await actions.sample(withFile).then((bytes) => Buffer.from(bytes, 'base64'))];
+    return (await world.signIn(email)).ok(route, { ...input, files });
+  },
+  sample: async (kind) => (await (kind === 'pdf' ? samplePdf() : samplePhoto())).toString('base64'),
+  pushesTo: async (token) => (await world.settle(), world.google.pushes.filter((push) => push.token === token)),
+};
+
+const control = await serveOnLoopback(async (_request, body, response) => {
+  const [action, ...args] = JSON.parse(body);
+  const answer = await actions[action](...args).then(
+    (result) => ({ result }),
+    (error) => ({ error: error.message }),
+  );
+  response.end(JSON.stringify(answer));
+});
+
+process.send({ EXPO_PUBLIC_API_URL: world.url, OFFICE_URL: control.url });
+process.on('disconnect', () => world.close().then(() => process.exit()));

@@ -1,0 +1,48 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { configure } from '@testing-library/react-native';
+import NativeFormData from 'react-native/Libraries/Network/FormData';
+import { online } from '../../src/utils/api/connection';
+import { auth } from '../native/auth';
+import { disk } from '../native/fileSystem';
+import { fcm } from '../native/messaging';
+import { network } from '../native/netinfo';
+import { wire, XMLHttpRequest } from '../native/xhr';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-image-crop-picker', () => ({ openPicker: jest.fn(), openCamera: jest.fn() }));
+jest.mock('react-native-date-picker', () => 'DatePicker');
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
+jest.mock('expo-image', () => ({
+  Image: Object.assign((props) => jest.requireActual('react').createElement('Image', props), {
+    clearMemoryCache: jest.fn(),
+    clearDiskCache: jest.fn(),
+  }),
+}));
+jest.mock('expo-file-system', () => jest.requireActual('../native/fileSystem'));
+
+Object.assign(globalThis, { XMLHttpRequest, FormData: NativeFormData });
+configure({ asyncUtilTimeout: 20_000 });
+
+// Answers from a real server arrive when they will, which is outside any act().
+const logError = console.error;
+console.error = (message, ...rest) => String(message).includes('not wrapped in act') || logError(message, ...rest);
+
+beforeEach(async () => {
+  jest.clearAllMocks();
+  await AsyncStorage.clear();
+  disk.clear();
+  network.connected = true;
+  online.set(true);
+  fcm.token = jest.requireActual('node:crypto').randomUUID();
+  Object.assign(auth, { currentUser: null, atProvider: undefined, refreshFailure: undefined });
+  Object.assign(wire, { faultFor: () => undefined, calls: [] });
+});

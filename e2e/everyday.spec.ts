@@ -1,0 +1,183 @@
+import { readFile } from 'node:fs/promises';
+import { DOCUMENT, POST, REQUEST, samplePdf, samplePhoto } from '../server/test/support/samples';
+import { newAddress } from '../server/test/support/world';
+import { expect, test } from './support/fixtures';
+import { readsAllPages } from './support/mainJob';
+
+test('a document is searched, read on all its pages, downloaded and deleted', async ({ building, deviceOf }) => {
+  const pdf = await samplePdf(3);
+  for (const title of ['Größe der Wohnung', 'House rules'])
+    await building.staff.ok('createDocument', { body: { ...DOCUMENT, title }, files: [pdf] });
+  const device = await deviceOf(building.staff);
+  await device.tab('Documents');
+  await device.page.getByLabel('Search documents').pressSequentially('GRÖSSE', { delay: 80 });
+  await expect(device.row('House rules')).toHaveCount(0);
+  await device.open('Größe');
+  await readsAllPages(device, 3);
+
+  const download = device.page.waitForEvent('download');
+  await device.tap('Download');
+  expect((await download).suggestedFilename()).toBe('Größe der Wohnung.pdf');
+  expect(await readFile(await (await download).path())).toEqual(pdf);
+
+  await device.tap('Delete document');
+  await device.confirm('Delete');
+  await device.sees('No document has that in its title.');
+});
+
+test('the viewer offers Download where pdf.js cannot start', async ({ building, browse }) => {
+  const { id } = await building.staff.ok('createDocument', { body: DOCUMENT, files: [await samplePdf()] });
+  const { viewer_url, download_url } = await building.staff.ok('getDocumentLink', { params: { id } });
+  const { page } = await browse('about:blank');
+  await page.route('**/viewer/viewer.js', (route) => route.abort());
+  await page.goto(viewer_url);
+  await expect(page.getByText('too old')).toBeVisible();
+  await expect(page.getByRole('link', { name: 'Download' })).toHaveJSProperty('href', download_url);
+});
+
+test('the Document form has no default audience, names who will see the file, and refuses what is no PDF', async ({
+  building,
+  deviceOf,
+}) => {
+  await building.moveIn('3B');
+  const device = await deviceOf(building.staff);
+  await device.tab('Documents');
+  await device.tap('Upload');
+  await device.tap('Upload document');
+  for (const error of ['Choose who will see it.', 'Choose a PDF.', 'Choose a category.']) await device.sees(error);
+
+  await device.fill({ Title: 'Lease' });
+  await device.choose('Lease');
+  await device.pick('Audience', 'Unit 3B');
+  await device.sees('Only staff and the household of 3B will see this file: Tenant of 3B.');
+  await device.attach('Choose PDF', 'application/pdf', await samplePhoto());
+  await device.tap('Upload document');
+  await device.sees('This file is not a PDF.');
+});
+
+test('the profile validates a phone number by country, and keeps its toggles', async ({ building, deviceOf }) => {
+  const resident = await building.moveIn('3B');
+  const device = await deviceOf(resident);
+  await device.tab('Profile');
+  await device.fill({ Name: 'Renamed', Phone: '030 123456' });
+  await device.tap('Save');
+  await device.sees('This is not a valid phone number for that country.');
+
+  await device.tap(/^Country code:/);
+  await device.fill({ Search: 'germ' });
+  await device.open('Germany');
+  await device.toggle('Board replies');
+  await device.tap('Save');
+  await device.sees('Saved.');
+  await expect
+    .poll(() => resident.ok('getMe'))
+    .toMatchObject({ name: 'Renamed', phone: '+4930123456', notify_board: false, notify_notices: true });
+
+  await device.page.context().setOffline(true);
+  await device.toggle('Notices');
+  await device.sees('This needs a connection. Try again when you are online.');
+  await expect(device.page.getByRole('switch', { name: 'Notices' })).toBeChecked();
+});
+
+test('staff invite a flatmate after a question, renew, revoke and remove', async ({ building, deviceOf }) => {
+  const tenant = await building.moveIn('3B');
+  const email = newAddress('flatmate');
+  const device = await deviceOf(building.staff, { permissions: ['clipboard-read', 'clipboard-write'] });
+  await device.open('Units, contact details');
+  await device.sees(tenant.email);
+  await device.tap('Invite to 3B');
+  await device.fill({ 'E-mail': email });
+  await device.tap('Create invitation');
+  await device.sees(/would join Tenant of 3B, and see the household’s lease/);
+  await device.confirm('No, do not invite');
+  expect(await building.staff.all('listInvitations')).toHaveLength(1);
+
+  await device.tap('Create invitation');
+  await device.confirm('Yes, they live together');
+  await device.tap('Share text');
+  expect(await device.page.evaluate(() => navigator.clipboard.readText())).toContain(`sign in as ${email}`);
+  await device.tap('Done');
+
+  await device.tap(`Renew the invitation of ${email}`);
+  await device.confirm('Yes, they live together');
+  await device.sees('Renewed for 14 days.');
+  await device.tap(`Revoke the invitation of ${email}`);
+  await device.confirm('Revoke');
+  await device.lacks(email);
+  await device.tap('Remove Tenant of 3B');
+  await device.sees(/This closes the household/);
+  await device.confirm('Remove');
+  await device.sees('Unit 3B · vacant');
+});
+
+test('staff switch buildings and filter the inbox', async ({ world, building, deviceOf }) => {
+  const second = await world.addBuilding('Second House');
+  await world.addStaff(second.id, building.staff.email);
+  await (await building.moveIn('3B')).ok('createRequest', { body: REQUEST });
+  await (await second.moveIn('1A')).ok('createRequest', { body: { ...REQUEST, title: 'In the second' } });
+  const device = await deviceOf(building.staff);
+  await device.tab('Self-service');
+  await device.sees(REQUEST.title);
+
+  await device.tap(/^Switch building/);
+  await device.open('Second House');
+  await device.sees('In the second');
+  await device.lacks(REQUEST.title);
+  await device.choose('Resolved');
+  await device.sees('No request has this status.');
+});
+
+test('an author edits and deletes a post and a comment, and markup stays text', async ({ building, deviceOf }) => {
+  const device = await deviceOf(await building.moveIn('3B'));
+  const markup = '<img src=x onerror=alert(1)>';
+  await device.writePost(markup);
+  await device.attach('Add photo', 'image/jpeg', await samplePhoto());
+  await device.seesPictures(/^Photo/, 1);
+  await device.tap('Publish');
+  await device.open(markup);
+  await device.tap('Open photo');
+  await device.seesPictures(/full size/, 1);
+  await device.tap('Close');
+
+  await device.fill({ Comment: 'Gone by Friday' });
+  await device.tap('Send comment');
+  await device.tap('Delete the comment by Tenant of 3B');
+  await device.confirm('Delete');
+  await device.sees('No comments yet.');
+
+  await device.tap('Edit post');
+  await device.tap('Remove photo 1');
+  await device.tap('Save changes');
+  await device.sees(/edited$/);
+  await expect(device.button('Open photo')).toHaveCount(0);
+  await device.tap('Delete post');
+  await device.confirm('Delete');
+  await device.sees('Nothing here yet.');
+});
+
+test('a list shows a failure, pages on, and refreshes on return to the foreground', async ({ building, deviceOf }) => {
+  const resident = await building.moveIn('3B');
+  for (let index = 1; index <= 45; index += 1)
+    await resident.ok('createPost', { body: { ...POST, title: `Post ${index}.` } });
+  const device = await deviceOf(resident);
+  const { page } = device;
+  await page.route('**/api/posts?*', (route) => route.fulfill({ status: 500, body: '' }), { times: 1 });
+  await device.tab('Board');
+  await device.tap('Try again');
+  await device.sees('Post 45.');
+
+  await resident.ok('createPost', { body: { ...POST, title: 'While away' } });
+  for (const value of ['hidden', 'visible']) {
+    await page.evaluate((value) => {
+      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    }, value);
+  }
+  await device.sees('While away');
+
+  await page.mouse.move(200, 400);
+  await expect(async () => {
+    await page.mouse.wheel(0, 900);
+    expect(await device.row('Post 1.').count()).toBe(1);
+  }).toPass({ intervals: [100] });
+});

@@ -1,0 +1,93 @@
+import { type BrowserContextOptions, expect as plainExpect, type Page } from '@playwright/test';
+
+/** As patient also outside Playwright's own runner. */
+export const expect = plainExpect.configure({ timeout: 15_000 });
+
+export const PHONE: BrowserContextOptions = {
+  viewport: { width: 390, height: 844 },
+  locale: 'en-CA',
+  serviceWorkers: 'block',
+};
+
+/** One browser, used as a person would: by what things are called. */
+export class Device {
+  constructor(readonly page: Page) {}
+
+  button = (name: string | RegExp) => this.page.getByRole('button', { name, exact: true });
+  field = (name: string) => this.page.getByRole('textbox', { name, exact: true });
+  text = (text: string | RegExp) => this.page.getByText(text, { exact: true }).filter({ visible: true });
+  row = (text: string) => this.page.getByRole('button').filter({ hasText: text });
+
+  tap = (name: string | RegExp) => this.button(name).click();
+  open = (text: string) => this.row(text).click();
+  tab = (name: string) => this.page.getByRole('tab', { name }).click();
+  choose = (name: string) => this.page.getByRole('radio', { name, exact: true }).click();
+  toggle = (name: string) => this.page.getByRole('switch', { name }).click();
+  confirm = (name: string) => this.page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
+  sees = (text: string | RegExp) => expect(this.text(text).first()).toBeVisible();
+  lacks = (text: string | RegExp) => expect(this.text(text)).toHaveCount(0);
+
+  async fill(values: Record<string, string>) {
+    for (const [name, value] of Object.entries(values)) await this.field(name).fill(value);
+  }
+
+  async pick(label: string, option: string) {
+    await this.tap(new RegExp(`^${label}:`));
+    await this.page.getByRole('dialog').getByRole('button').filter({ hasText: option }).click();
+  }
+
+  async attach(button: string, mimeType: string, ...buffers: Buffer[]) {
+    const chooser = this.page.waitForEvent('filechooser');
+    await this.tap(button);
+    await (
+      await chooser
+    ).setFiles(buffers.map((buffer, index) => ({ name: `file-${index}.${mimeType.split('/')[1]}`, mimeType, buffer })));
+  }
+
+  async signIn(email: string, name?: string) {
+    await this.tap('Sign in');
+    await this.fill({ 'E-mail': email });
+    await this.tap('Continue');
+    if (!name) return;
+    await this.fill({ Name: name });
+    await this.tap('Continue');
+  }
+
+  async writeRequest(title: string, ...photos: Buffer[]) {
+    await this.tab('Self-service');
+    await this.tap('New request');
+    await this.choose('Plumbing');
+    await this.fill({ Title: title, Description: 'It has dripped since Monday.' });
+    if (photos.length === 0) return;
+    await this.attach('Add photo', 'image/jpeg', ...photos);
+    await expect(this.button(/^Remove photo/)).toHaveCount(photos.length);
+  }
+
+  async writePost(title: string) {
+    await this.tab('Board');
+    await this.tap('New post');
+    await this.fill({ Title: title, Text: 'Three metres, in the cellar.' });
+  }
+
+  async upload(title: string, audience: string, pdf: Buffer) {
+    await this.tab('Documents');
+    await this.tap('Upload');
+    await this.fill({ Title: title });
+    await this.choose('Lease');
+    await this.attach('Choose PDF', 'application/pdf', pdf);
+    await this.pick('Audience', audience);
+    await this.tap('Upload document');
+    await expect(this.row(title)).toBeVisible();
+  }
+
+  /** The pictures with such a label have loaded. */
+  async seesPictures(label: RegExp, count: number) {
+    const pictures = this.page.getByRole('img', { name: label });
+    await expect
+      .poll(() => pictures.evaluateAll((all) => all.filter((image) => image.naturalWidth > 0).length))
+      .toBe(count);
+  }
+
+  /** All that the app keeps in the browser's storage. */
+  stored = () => this.page.evaluate(() => JSON.stringify({ ...localStorage }));
+}
