@@ -1,0 +1,60 @@
+import js from '@eslint/js';
+import reactHooks from 'eslint-plugin-react-hooks';
+import globals from 'globals';
+import typescript from 'typescript-eslint';
+
+const TESTS = ['**/test/**', 'e2e/**', 'builds/**', 'bench/**'];
+const SOURCE = [
+  'app/{src,plugins}/**/*.{ts,tsx}',
+  '{contract,server}/src/**/*.ts',
+  'server/viewer/*.ts',
+  'scripts/**/*.ts',
+];
+
+const forbid = (files, ...patterns) => ({
+  files: [files],
+  rules: { 'no-restricted-imports': ['error', { patterns }] },
+});
+const folders = (...names) => ({
+  regex: `(^|/)(${names.join('|')})/`,
+  message: 'Imports run one way: see docs/architecture.md.',
+});
+const apiClient = { regex: '/api/(client|transport)$', message: 'Data comes through a hook in context.' };
+
+export default typescript.config(
+  { ignores: ['dist', 'data', '.local', 'test-results', 'app/{.expo,android,ios}'] },
+  js.configs.recommended,
+  typescript.configs.recommended,
+  {
+    languageOptions: { globals: globals.node },
+    rules: { '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_' }], eqeqeq: ['error', 'smart'] },
+  },
+  { files: ['app/**/*.js'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  {
+    files: SOURCE,
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      '@typescript-eslint/no-floating-promises': 'error',
+      '@typescript-eslint/await-thenable': 'error',
+    },
+  },
+  { files: ['app/src/**'], ...reactHooks.configs.flat.recommended },
+  // Playwright reads a fixture's needs from its first parameter, which must be a pattern even when it is empty.
+  { files: TESTS, rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] } },
+
+  forbid('app/src/screens/**', folders('server'), apiClient, {
+    regex: '/context/session$',
+    importNames: ['useApi'],
+    message: apiClient.message,
+  }),
+  forbid('app/src/components/**', folders('screens', 'context', 'server'), apiClient),
+  forbid('app/src/context/**', folders('screens', 'components', 'styles', 'server')),
+  forbid('app/src/styles/**', folders('screens', 'components', 'context', 'utils', 'server')),
+  forbid('app/src/utils/**', folders('screens', 'components', 'context', 'styles', 'server'), {
+    regex: '^react$',
+    message: 'utils holds no React.',
+  }),
+  forbid('server/src/**', folders('app', 'scripts')),
+  forbid('contract/src/**', folders('app', 'server')),
+);
