@@ -1,7 +1,7 @@
 import { superviseProcess } from '../server/src/commands/supervise';
 import { UsageError } from '../server/src/settings';
 import { buildAll } from './lib/build';
-import { LOCAL_RESIDENT, LOCAL_STAFF, startLocalMode } from './lib/localMode';
+import { startLocalMode, whomToSignInAs } from './lib/localMode';
 
 try {
   await buildAll();
@@ -10,7 +10,7 @@ try {
   console.log(`
 Tenant Resident is running in local mode: ${server.url}
 
-  Sign in as ${LOCAL_STAFF} to run the building, or as ${LOCAL_RESIDENT} to live in 3B.
+  ${await whomToSignInAs(server.services.database)}
   The data is in ${server.services.settings.DATA_DIR}. Ctrl-C stops it.
 `);
 } catch (error) {

@@ -41,8 +41,8 @@ export type DocumentLink = z.infer<typeof DocumentLink>;
 
 const FILE_NAME_CHARACTERS = 60;
 
-/** A name for the download that every file system accepts: at four bytes a character, it stays under 255. */
+/** A name for the download that every file system, and Android's URI parser, accepts: at four bytes a character, it stays under 255. */
 export function pdfFileName(title: string): string {
-  const stem = title.replace(/\.pdf$/i, '').replace(/^\.|[\\/:*?"<>|%#\p{C}]/gu, '-');
+  const stem = title.replace(/\.pdf$/i, '').replace(/^\.|[\\/:*?"<>|%#[\]^`{}\p{C}]/gu, '-');
   return `${Array.from(stem).slice(0, FILE_NAME_CHARACTERS).join('')}.pdf`;
 }

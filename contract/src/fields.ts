@@ -5,6 +5,7 @@ import type { LengthLimit } from './limits';
 const CONTROL_CHARACTERS = /[^\P{Cc}\t\n]/gu;
 // Pasted text often carries zero-width characters at its ends, which `trim` leaves alone.
 const BLANK = /[\s\u200b\u200e\u200f\u202a-\u202e\u2060]/u;
+const VISIBLE = /[^\s\p{Cf}]/u;
 const LONE_SURROGATE = /[\ud800-\udfff]/u;
 
 export function codePointCount(text: string): number {
@@ -34,6 +35,7 @@ function limitedText(clean: (text: string) => string, { min, max }: LengthLimit)
     .overwrite(clean)
     .refine((text) => !LONE_SURROGATE.test(text), 'This text has a broken character. Type it again.')
     .refine((text) => codePointCount(text) >= min, min > 1 ? `Use at least ${min} characters.` : 'Fill in this field.')
+    .refine((text) => min === 0 || VISIBLE.test(text), 'Fill in this field.')
     .refine((text) => codePointCount(text) <= max, `Use at most ${max} characters.`)
     .meta({ minLength: min, maxLength: max });
 }
@@ -47,12 +49,25 @@ export function normalizeEmail(address: string): string {
 
 const EMAIL_MESSAGE = 'Enter one e-mail address, such as name@example.org.';
 
+/** Mail programs copy an address as "Name <address>;", and phone keyboards curl its apostrophe. */
+function bareAddress(typed: string): string {
+  const text = normalizeEmail(typed.normalize('NFKC'))
+    .replace(/[‘’]/g, "'")
+    .replace(/ ?[,;]$/, '');
+  const [, name = '', address = text] = /^([^<>]*)<([^<>]*)>$/.exec(text) ?? [];
+  const bare = address.replace(/^mailto:/, '');
+  // Another address in the name's place means that two were pasted.
+  return name.replace(bare, '').includes('@') ? text : bare;
+}
+
 export const Email = z
   .string(EMAIL_MESSAGE)
-  // Mail programs copy an address as "Name <address>" or "mailto:address".
-  .overwrite((typed) => normalizeEmail(typed).replace(/^[^<>@]*<([^<>]*)>$|^mailto:(.*)$/, '$1$2'))
+  .overwrite(bareAddress)
   .max(254, EMAIL_MESSAGE)
-  .regex(/^[^\s\p{C}@<>,;:"()[\]\\]+@(?:[\p{L}\p{N}-]+\.)+[\p{L}\p{N}-]{2,}$/u, EMAIL_MESSAGE);
+  .regex(
+    /^[\p{L}\p{M}\p{N}!#$%&'*+/=?^_`{|}~-]+(?:\.[\p{L}\p{M}\p{N}!#$%&'*+/=?^_`{|}~-]+)*@(?:[\p{L}\p{M}\p{N}-]+\.)+[\p{L}\p{M}\p{N}-]{2,}$/u,
+    EMAIL_MESSAGE,
+  );
 
 export const Id = z.uuid('This is not an id.').toLowerCase();
 

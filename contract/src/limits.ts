@@ -24,6 +24,8 @@ export const LIMITS = {
   pdfBytes: 20 * MEGABYTE,
   photoBytes: 5 * MEGABYTE,
   photoPixels: 50_000_000,
+  /** A decoder holds whole rows, so a strip of few pixels could still take gigabytes. */
+  photoUploadSide: 16_384,
   photoLongSide: 2048,
   photosPerRequest: 4,
   homePosts: 3,

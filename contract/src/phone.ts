@@ -12,13 +12,17 @@ export function parsePhone(typed: string, country?: string): PhoneResult {
   if (text === '') return { ok: true, e164: null };
 
   const defaultCountry = country !== undefined && isSupportedCountry(country) ? country : undefined;
-  const international = text.replace(/^\(\+(\d+)\)/, '+$1').replace(defaultCountry ? /^\+/ : /^00/, '+');
+  const written = text.replace(/^\(\+(\d+)\)/, '+$1');
+  const international = written.replace(/^00/, '+');
   if (!defaultCountry && !international.startsWith('+')) {
     return { ok: false, message: 'Choose a country, or start the number with + and its country code.' };
   }
 
-  const number = parsePhoneNumberFromString(international, { defaultCountry, extract: false });
-  if (!number?.isValid()) return { ok: false, message: 'This is not a valid phone number for that country.' };
+  // The country's own reading goes first, since 00 does not mean + everywhere.
+  const number = [written, international]
+    .map((form) => parsePhoneNumberFromString(form, { defaultCountry, extract: false }))
+    .find((reading) => reading?.isValid());
+  if (!number) return { ok: false, message: 'This is not a valid phone number for that country.' };
   if (number.ext) return { ok: false, message: 'Enter a direct number, without an extension.' };
   return { ok: true, e164: number.number };
 }

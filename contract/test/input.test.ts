@@ -9,6 +9,8 @@ test.each([
   ['030 / 123456', 'DE', '+4930123456'],
   ['+49 (0)30 123456', 'CA', '+4930123456'],
   ['0049 30 123456', undefined, '+4930123456'],
+  ['0049 30 123456', 'CA', '+4930123456'],
+  ['0011 49 30 123456', 'AU', '+4930123456'],
   ['(+49) 30 123456', undefined, '+4930123456'],
   ['tel:+4930123456', undefined, '+4930123456'],
   ['＋４９ ３０ １２３４５６', undefined, '+4930123456'],
@@ -31,6 +33,10 @@ test.each([
   '\u200ba.b@example.org\u00a0',
   'Tenant, A <A.B@example.org>',
   'mailto:a.b@example.org',
+  'A <a.b@example.org>;',
+  '"a.b@example.org" <a.b@example.org>',
+  'a.b@example.org <mailto:a.b@example.org>',
+  'ａ.b@example.org,',
 ])('the address %j is a.b@example.org', (typed) => expect(Email.parse(typed)).toBe('a.b@example.org'));
 
 test.each([
@@ -38,8 +44,19 @@ test.each([
   'A <a@example.org>, B <b@example.org>',
   'a b@example.org',
   'a@example',
+  'a..b@example.org',
+  '“a@example.org',
+  'a@example.org, B <b@example.org>',
   'a\u200b@example.org',
 ])('the address %j is refused', (typed) => expect(Email.safeParse(typed).success).toBe(false));
+
+test("a phone's curly apostrophe in an address is a straight one", () => {
+  expect(Email.parse('O’Brien@example.org')).toBe("o'brien@example.org");
+});
+
+test('a title must show something', () => {
+  expect(NewPost.safeParse({ title: '\u200d'.repeat(3), body: 'x' }).success).toBe(false);
+});
 
 test('lengths count code points, after trimming', () => {
   const fits = (title) => NewPost.safeParse({ title, body: 'x' }).success;
@@ -63,5 +80,6 @@ test('cleaning text twice changes nothing more, so the app and the server count 
 test.each([
   ['../../Lease', '-.-..-Lease.pdf'],
   ['Lease.PDF', 'Lease.pdf'],
+  ['Lease [signed]', 'Lease -signed-.pdf'],
   ['🚰'.repeat(100), `${'🚰'.repeat(60)}.pdf`],
 ])('the title %j downloads as %j', (title, name) => expect(pdfFileName(title)).toBe(name));

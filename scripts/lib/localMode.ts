@@ -1,6 +1,5 @@
 import getPort from 'get-port';
-import type { Database } from '../../server/src/db/database';
-import { openDatabase } from '../../server/src/db/database';
+import { type Database, openDatabase } from '../../server/src/db/database';
 import { addStaff } from '../../server/src/features/buildings/staff';
 import { addBuilding, addUnits } from '../../server/src/features/buildings/store';
 import { invite } from '../../server/src/features/households/invitations';
@@ -9,8 +8,8 @@ import { readSettings } from '../../server/src/settings';
 import { startAuthEmulator } from './authEmulator';
 import { DIST, LOCAL_DATA } from './paths';
 
-export const LOCAL_STAFF = 'staff@example.test';
-export const LOCAL_RESIDENT = 'resident@example.test';
+const LOCAL_STAFF = 'staff@example.test';
+const LOCAL_RESIDENT = 'resident@example.test';
 const UNITS = ['1A', '1B', '2A', '2B', '3A', '3B', '4A', '4B'];
 
 function seedIfEmpty(database: Database): Promise<void> {
@@ -23,6 +22,23 @@ function seedIfEmpty(database: Database): Promise<void> {
       await invite(db, { ...unit, building_id }, { email: LOCAL_RESIDENT, join_household: false }, new Date());
     }
   });
+}
+
+/** Goes by the data, which may have been set up with the command instead, or have changed since. */
+export async function whomToSignInAs({ read: db }: Database): Promise<string> {
+  const staff = await db.selectFrom('staff_assignments').select('email').orderBy('id').executeTakeFirst();
+  if (!staff) return 'Nobody is staff yet: run `npm run admin -- add-staff`.';
+  const resident = await db
+    .selectFrom('invitations')
+    .innerJoin('units', 'units.id', 'invitations.unit_id')
+    .leftJoin('tenancies', 'tenancies.user_id', 'invitations.accepted_by')
+    .select(['email', 'label'])
+    .where((eb) =>
+      eb.or([eb('active', '=', 1), eb('status', '=', 'pending').and('expires_at', '>', new Date().toISOString())]),
+    )
+    .orderBy('invitations.id')
+    .executeTakeFirst();
+  return `Sign in as ${staff.email} to run the building${resident ? `, or as ${resident.email} to live in ${resident.label}` : ''}.`;
 }
 
 /** The server with the Auth emulator, and with nothing that would reach beyond loopback. */

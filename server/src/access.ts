@@ -126,6 +126,13 @@ export function visiblePost<Found extends PostOwners>(caller: Caller, post: Foun
   return visible(post, (found) => maySeePost(caller, found));
 }
 
+export function ownPost<Found extends PostOwners>(caller: Caller, post: Found | undefined): Found {
+  return visible(
+    post,
+    (found) => found.author_id === caller.userId && placeIn(caller, found.building_id) !== undefined,
+  );
+}
+
 export function requirePostAuthor(caller: Caller, post: PostOwners): void {
   if (post.author_id !== caller.userId) throw forbidden('Only its author can change a post.');
   // A notice speaks for the office, which its author may since have left.

@@ -24,6 +24,7 @@ test('the command sets up buildings and staff while the server runs', async () =
   });
   await run('add-units', '--building', building.id, '--units', '3B');
   await run('add-staff', '--building', building.id, '--email', email.toUpperCase());
+  expect((await run('add-staff', '--building', building.id, '--email', email)).stdout).toContain('staff already');
   expect((await run('list')).stdout).toContain(`units: 1A, 2A, 3B, 10A\n  staff: ${email}`);
 
   const staff = await emulatorSignIn(emulator.FIREBASE_AUTH_EMULATOR_HOST, server, email);

@@ -47,6 +47,16 @@ test('a key belongs to one account and one content, and a refusal does not use i
   expect((await send(staff, 'First')).body.id).not.toBe(first.body.id);
   expect((await send(resident, 'Edited')).status).toBe(409);
 
+  const withPhoto = await resident.try('createPost', {
+    body: { ...POST, title: 'First' },
+    files: [await samplePhoto()],
+    key: 'key',
+  });
+  expect(withPhoto.status).toBe(409);
+
+  await staff.ok('updatePost', of(first.body, { body: { hidden: true } }));
+  expect((await send(resident, 'First')).body.id).toBe(first.body.id);
+  await staff.ok('updatePost', of(first.body, { body: { hidden: false } }));
   await resident.ok('deletePost', of(first.body));
   expect((await send(resident, 'First')).status).toBe(404);
   expect(await resident.all('listPosts')).toHaveLength(1);

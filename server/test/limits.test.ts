@@ -37,6 +37,17 @@ test('each size limit admits its last byte and refuses the next, leaving nothing
       )),
       413,
     ],
+    [
+      resident,
+      'createPost',
+      ...(await Promise.all(
+        [16_384, 16_385].map(async (width) => ({
+          body: POST,
+          files: [await canvas(width, 20).png({ progressive: true }).toBuffer()],
+        })),
+      )),
+      413,
+    ],
     [resident, 'createRequest', ...[4, 5].map((count) => ({ body: REQUEST, files: Array(count).fill(photo) })), 422],
   ];
   for (const [person, route, within, beyond, status] of cases) {

@@ -4,7 +4,7 @@ import { connect, createServer } from 'node:net';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { sql } from 'kysely';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { HOUR } from '../src/adapters/clock';
 import { SQLITE_FILE } from '../src/db/sqlite';
 import { openEverything, startBuilding } from './support/fixtures';
@@ -79,12 +79,17 @@ test.skipIf(onPostgres)('another program holds the SQLite lock', async () => {
   );
 });
 
-/** A relay to PostgreSQL that can go down, or cut the line once a commit has gone through. */
+/** A relay to PostgreSQL that can go down, fall silent, or cut the line once a commit has gone through. */
 async function startBehindRelay() {
   const storage = await createStorage();
   const target = new URL(storage.environment.DATABASE_URL);
-  const sockets = new Set();
-  const relay = { down: false, cutAfter: undefined, cut: () => sockets.forEach((socket) => socket.destroy()) };
+  const [sockets, silenced] = [new Set(), new Set()];
+  const relay = {
+    down: false,
+    silence: () => sockets.forEach((socket) => silenced.add(socket)),
+    cutAfter: undefined,
+    cut: () => sockets.forEach((socket) => socket.destroy()),
+  };
 
   const server = createServer((client) => {
     if (relay.down) return void client.destroy();
@@ -95,6 +100,7 @@ async function startBehindRelay() {
       upstream.write(chunk);
     });
     upstream.on('data', (chunk) => {
+      if (silenced.has(client)) return;
       if (!relay.cutAfter?.test(sent)) return void client.write(chunk);
       relay.cutAfter = undefined;
       relay.cut();
@@ -135,4 +141,12 @@ test.runIf(onPostgres).each([
   world.advance(2 * HOUR);
   await world.settle();
   expect([(await openEverything(staff)).files, (await world.storage.files()).length]).toEqual([2, 2]);
+});
+
+test.runIf(onPostgres)('the open connections to PostgreSQL fall silent, as after a failover', async () => {
+  const { relay, resident } = await startBehindRelay();
+  const post = () => resident.try('createPost', { body: POST, key: 'key' });
+  relay.silence();
+  expect(await post()).toMatchObject(CLEAN_FAILURE);
+  await vi.waitFor(async () => expect((await post()).status).toBe(201), 90_000);
 });

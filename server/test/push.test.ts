@@ -54,6 +54,7 @@ test('each event reaches its people, and nobody hears of their own action', asyn
   expect(await after(reply(neighbour))).toEqual(['resident']);
 
   await resident.moveOut();
+  expect((await world.contents()).devices.map(({ token }) => token)).not.toContain('resident');
   expect(await after(Promise.all([reply(neighbour), addEvent(staff, { to_status: 'resolved' })]))).toEqual([]);
 });
 

@@ -23,7 +23,10 @@ test('a data folder of 0.1.0 opens whole', async () => {
   expect(posts[2].author_name).toBe('Former resident');
   expect(await staff.all('listPosts', { query: { review: true } })).toMatchObject([{ report_count: 1 }]);
 
-  expect(await resident.ok('createSession')).toMatchObject({ unit: { label: '3B' }, user: { phone: '+16045550142', notify_board: false } });
+  expect(await resident.ok('createSession')).toMatchObject({
+    unit: { label: '3B' },
+    user: { phone: '+16045550142', notify_board: false },
+  });
   expect(titles(await resident.all('listDocuments'))).toEqual(['Lease of 3B', 'House rules']);
   expect((await resident.ok('getRequest', of(requests[0]))).events).toMatchObject([{ to_status: 'in_progress' }]);
   expect((await (await world.signIn('invitee@example.org')).ok('createSession')).unit.label).toBe('4A');

@@ -16,7 +16,7 @@ function required(flags: string, description: string, schema: z.ZodType): Option
 // A list pasted from a spreadsheet has line breaks, tabs or semicolons where a typed one has commas.
 const Labels = z
   .string()
-  .transform((list) => list.split(/[,;\t\r\n]/).filter((label) => label.trim() !== ''))
+  .transform((list) => list.split(/[,;，、；\t\r\n]/).filter((label) => label.trim() !== ''))
   .pipe(
     z
       .array(line({ min: 1, max: 20 }))

@@ -55,6 +55,9 @@ function print({ json }: Options, result: unknown, text: string): void {
   console.log(json ? JSON.stringify(result) : text);
 }
 
+const inWords = (labels: string[]): string =>
+  `${labels.length === 1 ? 'the unit' : `${labels.length} units:`} ${labels.join(', ')}`;
+
 function describe({ id, name, street_line, units, staff }: BuildingSummary): string {
   const labels = units.map((unit) => unit.label).join(', ');
   return `${name}, ${street_line}\n  id: ${id}\n  units: ${labels}\n  staff: ${staff.join(', ') || 'none'}`;
@@ -89,20 +92,26 @@ function createProgram(assetsDir: string): Command {
           return { id, units: await addUnits(db, id, given.units) };
         }),
       );
-      print(given, building, `Added ${given.name}, with the id ${building.id}`);
+      print(given, building, `Added ${given.name}, with the id ${building.id} and ${inWords(given.units)}`);
     },
   );
 
   command('add-units', 'add units to a building', ['building', 'units', 'json']).action(async (given: Options) => {
     const units = await changeBuilding(given.building, (db) => addUnits(db, given.building, given.units));
-    print(given, { id: given.building, units }, `Added ${given.units.join(', ')}`);
+    print(given, { id: given.building, units }, `Added ${inWords(given.units)}`);
   });
 
   command('add-staff', 'give an address staff rights in a building', ['building', 'email', 'json']).action(
     async (given: Options) => {
       const { building, email } = given;
-      await changeBuilding(building, (db) => addStaff(db, building, email));
-      print(given, { building_id: building, email }, `${email} is staff from the next time they open the app.`);
+      const added = await changeBuilding(building, (db) => addStaff(db, building, email));
+      print(
+        given,
+        { building_id: building, email },
+        added
+          ? `${email} is staff from the next time they open the app.`
+          : `${email} is staff already. If the address now belongs to another sign-in, run remove-staff first.`,
+      );
     },
   );
 

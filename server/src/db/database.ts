@@ -9,6 +9,8 @@ import { connectSqlite, SQLITE_FILE } from './sqlite';
 
 const MIGRATIONS = { '001_initial': initial };
 
+const MAX_WAIT_MS = 12_000;
+
 export interface Database {
   /** Sees only what is committed, and never waits for a writer. */
   read: Db;
@@ -17,45 +19,46 @@ export interface Database {
   close(): Promise<void>;
 }
 
-interface Connections {
-  reader: Db;
-  writer: Db;
-  takeWriteLock?: (transaction: Db) => Promise<void>;
+type Connect = (use: 'read' | 'write' | 'migrate') => Db;
+
+async function driverFor({
+  DATA_DIR,
+  DATABASE_URL,
+}: StorageSettings): Promise<[Connect, ((transaction: Db) => Promise<void>)?]> {
+  if (!DATABASE_URL) return [() => connectSqlite(join(DATA_DIR, SQLITE_FILE))];
+  const { connectPostgres, takeWriteLock } = await import('./postgres');
+  return [(use) => connectPostgres(DATABASE_URL, use), takeWriteLock];
 }
 
-async function connect({ DATA_DIR, DATABASE_URL }: StorageSettings): Promise<Connections> {
-  if (!DATABASE_URL) {
-    const file = join(DATA_DIR, SQLITE_FILE);
-    return { writer: connectSqlite(file), reader: connectSqlite(file) };
-  }
-  const { connectPostgres, takeWriteLock } = await import('./postgres');
-  return { writer: connectPostgres(DATABASE_URL, 1), reader: connectPostgres(DATABASE_URL, 10), takeWriteLock };
+async function migrate(db: Db): Promise<void> {
+  const provider = { getMigrations: () => Promise.resolve(MIGRATIONS) };
+  const { error } = await new Migrator({ db, provider }).migrateToLatest().finally(() => db.destroy());
+  if (error) throw error;
 }
 
 export async function openDatabase(settings: StorageSettings): Promise<Database> {
+  const [connect, takeWriteLock] = await driverFor(settings);
   await blaming('DATA_DIR', () => mkdir(settings.DATA_DIR, { recursive: true, mode: 0o700 }));
+  await blaming(settings.DATABASE_URL ? 'DATABASE_URL' : 'DATA_DIR', () => migrate(connect('migrate')));
 
-  return blaming(settings.DATABASE_URL ? 'DATABASE_URL' : 'DATA_DIR', async () => {
-    const { reader, writer, takeWriteLock } = await connect(settings);
-    const inTurn = pLimit(1);
-    const database: Database = {
-      read: reader,
-      write: (work) =>
-        inTurn(() =>
-          writer.transaction().execute(async (transaction) => {
-            await takeWriteLock?.(transaction);
-            return work(transaction);
-          }),
-        ),
-      close: async () => {
-        await Promise.all([reader.destroy(), inTurn(() => writer.destroy())]);
-      },
-    };
-
-    const provider = { getMigrations: () => Promise.resolve(MIGRATIONS) };
-    const { error } = await new Migrator({ db: writer, provider }).migrateToLatest();
-    if (!error) return database;
-    await database.close();
-    throw error;
-  });
+  const [reader, writer] = [connect('read'), connect('write')];
+  const inTurn = pLimit(1);
+  return {
+    read: reader,
+    write(work) {
+      const deadline = performance.now() + MAX_WAIT_MS;
+      return inTurn(() => {
+        // In an outage each write takes seconds to fail, and the queue would outlast it.
+        if (performance.now() > deadline)
+          throw Object.assign(new Error('No turn to write'), { code: 'WRITE_QUEUE_TIMEOUT' });
+        return writer.transaction().execute(async (transaction) => {
+          await takeWriteLock?.(transaction);
+          return work(transaction);
+        });
+      });
+    },
+    async close() {
+      await Promise.all([reader.destroy(), inTurn(() => writer.destroy())]);
+    },
+  };
 }

@@ -1,22 +1,35 @@
+import type { Socket } from 'node:net';
 import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 import type { Db } from './schema';
 
 const WRITE_LOCK = 7_400_001;
 
-export function connectPostgres(connectionString: string, connections: number): Db {
+const SILENCE_MS = 10_000;
+
+const socketOf = (client: pg.PoolClient): Socket => (client as unknown as pg.Client).connection.stream as Socket;
+
+/** After a failover a connection can stay open and say nothing. pg's own timeout would put it back in the pool. */
+function dropSilentConnections(pool: pg.Pool): void {
+  pool.on('connect', (client) => socketOf(client).on('timeout', () => socketOf(client).destroy()));
+  pool.on('acquire', (client) => socketOf(client).setTimeout(SILENCE_MS));
+  pool.on('release', (_, client) => socketOf(client).setTimeout(0));
+}
+
+export function connectPostgres(connectionString: string, use: 'read' | 'write' | 'migrate'): Db {
   const pool = new pg.Pool({
     connectionString,
-    max: connections,
+    max: use === 'read' ? 10 : 1,
     connectionTimeoutMillis: 5000,
     keepAlive: true,
     // Frees the write lock of a process whose machine has gone.
-    idle_in_transaction_session_timeout: 30_000,
+    idle_in_transaction_session_timeout: SILENCE_MS,
   });
   // A lost connection fails its query and leaves the pool. Unheard, the same event would end the process.
   const ignore = (): void => undefined;
   pool.on('error', ignore);
   pool.on('connect', (client) => client.on('error', ignore));
+  if (use !== 'migrate') dropSilentConnections(pool);
   return new Kysely({ dialect: new PostgresDialect({ pool }) });
 }
 

@@ -90,7 +90,9 @@ export function registerEndpoints(
       query,
       body,
       uploads,
-      idempotency: route.idempotent && readIdempotency(request, [params, body, uploads.length]),
+      idempotency:
+        route.idempotent &&
+        readIdempotency(request, [params, body, uploads.reduce((bytes, { size }) => bytes + size, 0)]),
       write: (work: (view: View) => Promise<unknown>) =>
         database.write(async (db) =>
           work({ db, caller: requireCaller(await callerById(db, caller.userId)), links, now: clock() }),

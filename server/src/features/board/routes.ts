@@ -1,5 +1,5 @@
 import type { PostDetail } from '@tenant-resident/contract';
-import { chosenPlace, chosenStaffPlace, isStaffOf, visiblePost } from '../../access';
+import { chosenPlace, chosenStaffPlace, isStaffOf, ownPost, visiblePost } from '../../access';
 import { AFTER_ALL } from '../../db/ids';
 import type { Handlers, View } from '../../http/call';
 import { createOnce } from '../../http/idempotency';
@@ -14,11 +14,10 @@ export async function openPost({ db, caller }: View, id: string): Promise<PostRo
   return visiblePost(caller, await findPost(db, id));
 }
 
-async function postDetail(view: View, id: string): Promise<PostDetail> {
-  const post = await openPost(view, id);
+async function postDetail(view: View, post: PostRow): Promise<PostDetail> {
   return Object.assign(presentPost(post, view.links, view.now.toISOString()), {
     report_count: isStaffOf(view.caller, post) ? post.report_count : undefined,
-    reported_by_me: await hasReported(view.db, id, view.caller.userId),
+    reported_by_me: await hasReported(view.db, post.id, view.caller.userId),
   });
 }
 
@@ -45,11 +44,12 @@ export function postRoutes(
             await keep(view.db);
             return publishPost(view, body, photoKey, announce);
           });
-          return postDetail(view, id);
+          // A repeat must hear that the post arrived, also if it has been hidden since.
+          return postDetail(view, ownPost(view.caller, await findPost(view.db, id)));
         }),
       ),
 
-    getPost: (call) => postDetail(call, call.params.id),
+    getPost: async (call) => postDetail(call, await openPost(call, call.params.id)),
 
     updatePost: ({ params, body: { hidden, ...change }, uploads, write }) =>
       withPhotos(services, 'photo', uploads, ([photoKey], keep) =>
@@ -58,7 +58,7 @@ export function postRoutes(
           if (hidden !== undefined) await moderatePost(view, post, hidden);
           if (photoKey || Object.keys(change).length > 0) await editPost(view, post, change, photoKey, announce);
           await keep(view.db);
-          return postDetail(view, post.id);
+          return postDetail(view, await openPost(view, post.id));
         }),
       ),
 

@@ -2,12 +2,14 @@ import { compiled } from '../../db/compiled';
 import { newId } from '../../db/ids';
 import type { Db } from '../../db/schema';
 
-export async function addStaff(db: Db, building_id: string, email: string): Promise<void> {
-  await db
+/** False if the address was assigned already. */
+export async function addStaff(db: Db, building_id: string, email: string): Promise<boolean> {
+  const { numInsertedOrUpdatedRows } = await db
     .insertInto('staff_assignments')
     .values({ id: newId(), building_id, email, user_id: null })
     .onConflict((conflict) => conflict.columns(['email', 'building_id']).doNothing())
-    .execute();
+    .executeTakeFirstOrThrow();
+  return Boolean(numInsertedOrUpdatedRows);
 }
 
 /** Takes the address that was assigned or the one that the account has now. Returns whether either was staff. */

@@ -93,7 +93,7 @@ export async function withPhotos<Result>(
     const which = uploads.length > 1 ? `Photo ${index + 1}` : 'The photo';
     if (photo === 'unreadable') throw ApiError.invalid({ [field]: `${which} is not a whole JPEG or PNG.` });
     if (photo === 'too_many_pixels') {
-      const message = `${which} has more than ${LIMITS.photoPixels / 1e6} megapixels.`;
+      const message = `${which} has more than ${LIMITS.photoPixels / 1e6} megapixels, or ${LIMITS.photoUploadSide} pixels on a side.`;
       throw new ApiError('too_large', message, { [field]: message });
     }
     const key = randomUUID();

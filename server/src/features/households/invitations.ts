@@ -64,7 +64,7 @@ export async function revokeInvitation(db: Db, invitation: InvitationRow, now: D
   await closeIfDeserted(db, invitation.unit_id, now);
 }
 
-// Of several, the latest sent: it is likely to correct the earlier ones.
+// Of several, the latest sent. The others go on waiting, where staff can see and revoke them.
 const usable = compiled((db, { email, now }: { email: string; now: string }) =>
   db
     .selectFrom('invitations')

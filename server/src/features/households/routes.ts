@@ -1,5 +1,7 @@
 import { chosenStaffPlace, managedInvitation, managedTenancy, managedUnit } from '../../access';
 import type { Handlers } from '../../http/call';
+import { callerById } from '../account/callers';
+import { dropDevice } from '../push/store';
 import { invite, revokeInvitation } from './invitations';
 import { endTenancy } from './lifecycle';
 import { findActiveTenancy, findInvitation, findUnit, listInvitations, listUnits, presentInvitation } from './store';
@@ -25,7 +27,10 @@ export const householdRoutes: Handlers<
     ),
 
   endTenancy: ({ params, write }) =>
-    write(async ({ db, caller, now }) =>
-      endTenancy(db, managedTenancy(caller, await findActiveTenancy(db, params.id)), now),
-    ),
+    write(async ({ db, caller, now }) => {
+      const tenancy = managedTenancy(caller, await findActiveTenancy(db, params.id));
+      await endTenancy(db, tenancy, now);
+      // An account without access could no longer drop them itself.
+      if (!(await callerById(db, tenancy.user_id))) await dropDevice(db, tenancy.user_id);
+    }),
 };
