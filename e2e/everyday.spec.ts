@@ -181,3 +181,25 @@ test('a list shows a failure, pages on, and refreshes on return to the foregroun
     expect(await device.row('Post 1.').count()).toBe(1);
   }).toPass({ intervals: [100] });
 });
+
+test('a form cannot be discarded while it is being sent, and a question ends with its screen', async ({
+  building,
+  deviceOf,
+}) => {
+  const device = await deviceOf(await building.moveIn('3B'));
+  const { page } = device;
+  const held = new Promise((resolve) => void page.route('**/api/posts', resolve, { times: 1 }));
+  await device.writePost('Slow line');
+  await device.tap('Publish');
+  const route = await held;
+  await device.tap('Back');
+  await device.sees('This is being sent. One moment.');
+  await route.continue();
+
+  await device.open('Slow line');
+  await device.tap('Delete post');
+  await device.sees('Delete this post?');
+  await page.goBack();
+  await device.lacks('Delete this post?');
+  await expect(device.row('Slow line')).toBeVisible();
+});

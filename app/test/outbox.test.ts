@@ -181,6 +181,22 @@ test('a refused item fails at once with its cause, and does not hold up the next
   outbox.kill();
 });
 
+test('discarding says when it is too late, and otherwise stops the item', async () => {
+  const { launch, submit, arrived } = await setScene();
+  const outbox = launch();
+  await network.set(false);
+  for (const words of ['Under way', 'Next']) await submit(outbox, 'post', words);
+  const items = await outbox.store.load();
+
+  let discarded;
+  wire.faultFor = (call) =>
+    void (isWrite(call) && (discarded ??= Promise.all(items.map((item) => outbox.discard(item)))));
+  await network.set(true);
+  await pass(1);
+  expect([await discarded, await arrived()]).toEqual([[false, true], ['Under way']]);
+  outbox.kill();
+});
+
 test('the timeout counts 15 s without progress', async () => {
   wire.faultFor = () => 'silent';
   const ended = jest.fn();

@@ -1,11 +1,23 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { prepareLaunch } from '../src/utils/device/launch';
 import { auth } from './native/auth';
+import { disk } from './native/fileSystem';
 import { fcm } from './native/messaging';
 import notifee, { EventType, tray } from './native/notifee';
 import { wire } from './native/xhr';
 import { office, POST, REQUEST } from './support/office';
-import { launch, launchAs, moveIn, sees, setConnected, signIn, stored, tap, writePost } from './support/phone';
+import {
+  launch,
+  launchAs,
+  moveIn,
+  sees,
+  setConnected,
+  signIn,
+  stockPicker,
+  stored,
+  tap,
+  writePost,
+} from './support/phone';
 
 beforeAll(prepareLaunch);
 
@@ -106,6 +118,9 @@ test("after a sign-out offline, the next account gets neither the first one's qu
   await registered();
   await setConnected(false);
   await writePost('Of the first');
+  await stockPicker(1);
+  await tap('Add photo');
+  await screen.findByLabelText('Remove photo 1');
   await tap('Publish');
   await sees('Pending');
   await tap('Profile');
@@ -116,7 +131,7 @@ test("after a sign-out offline, the next account gets neither the first one's qu
   await setConnected(true);
   await signIn(second.resident);
   await registered(2);
-  expect(await stored()).not.toContain('Of the first');
+  expect([(await stored()).includes('Of the first'), disk.size]).toEqual([false, 0]);
 
   const [, forSecond] = [await notify(first.staff), await notify(second.staff)];
   expect((await office.pushesTo(fcm.token)).map(({ data }) => data.id)).toEqual([forSecond.id]);

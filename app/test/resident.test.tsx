@@ -21,7 +21,7 @@ test('a request goes up with four photos, also from a picker that ignores the li
   await sees('Request filed');
   expect(screen.getAllByLabelText(/^Open photo/)).toHaveLength(4);
   expect((await office.call(resident, 'listRequests')).items).toMatchObject([{ ...REQUEST, access_allowed: true }]);
-  expect([...disk.keys()].filter((uri) => uri.includes('outbox'))).toEqual([]);
+  expect([...disk.keys()].filter((uri) => !uri.startsWith('file:///cache/account/'))).toEqual([]);
 });
 
 test.each([
@@ -75,7 +75,7 @@ test("a document opens in the WebView at this platform's address, and downloads 
 
   await tap('Download');
   await waitFor(() =>
-    expect(shareAsync).toHaveBeenCalledWith('file:///cache/documents/Lease 3-B.pdf', expect.anything()),
+    expect(shareAsync).toHaveBeenCalledWith('file:///cache/account/Lease 3-B.pdf', expect.anything()),
   );
   expect(disk.get(shareAsync.mock.calls[0][0]).toString('latin1')).toMatch(/^%PDF-/);
 

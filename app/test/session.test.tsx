@@ -113,6 +113,21 @@ test('a refused token is refreshed once', async () => {
   expect(wire.calls.filter(({ url }) => url.endsWith('/session')).map(({ status }) => status)).toEqual([401, 200]);
 });
 
+test('calls come to rest when the token is refused and cannot be renewed', async () => {
+  await launchAs((await moveIn()).resident);
+  for (const tab of ['Documents', 'Self-service', 'Board']) await tap(tab);
+  await setConnected(false);
+  Object.assign(auth, {
+    refreshFailure: 'auth/network-request-failed',
+    currentUser: { ...auth.currentUser, token: 'stale' },
+  });
+  wire.calls.length = 0;
+  await setConnected(true);
+  await waitFor(() => expect(wire.calls.filter(({ status }) => status === 401).length).toBeGreaterThan(3));
+  await waitFor(() => expect(wire.underWay).toBe(0));
+  await sees('Offline – showing saved data');
+});
+
 test('a session that Firebase has ended signs out, and the Outbox waits for that account', async () => {
   const { resident } = await moveIn();
   await launchAs(resident);

@@ -8,6 +8,7 @@ import { Dialog } from './Dialog';
 import { controlBox, Field, type FieldProps } from './Field';
 import { Icon } from './Icon';
 import { Row } from './Row';
+import { Tag } from './Tag';
 import { Text } from './Text';
 import { Input } from './TextField';
 
@@ -39,7 +40,7 @@ export function PickerDialog({ label, options, value, onChange, onClose }: Props
         contentContainerStyle={{ paddingBottom: 1 }}
         ListEmptyComponent={<Text preset="detail">Nothing matches.</Text>}
         renderItem={({ item }) => (
-          <Row onPress={() => choose(item)} end={item.value === value && <Icon name="check" color="accent" />}>
+          <Row onPress={() => choose(item)} end={item.value === value && <Tag label="Chosen" tone="accent" />}>
             <Text>{item.label}</Text>
             {item.detail && <Text preset="detail">{item.detail}</Text>}
           </Row>

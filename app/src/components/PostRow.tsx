@@ -12,7 +12,7 @@ import { Text } from './Text';
 export function PostTags({ post }: { post: Post }): ReactElement | null {
   if (!post.is_notice && !post.hidden && !post.report_count) return null;
   return (
-    <View style={(space, wrappingRow)}>
+    <View style={wrappingRow}>
       {post.is_notice && <Tag label="Official notice" tone="accent" />}
       {post.pinned && <Tag label={post.pinned_until ? `Pinned until ${formatDate(post.pinned_until)}` : 'Pinned'} />}
       {post.hidden && <Tag label="Hidden" tone="danger" />}

@@ -1,4 +1,4 @@
-import { type PropsWithChildren, type ReactElement, useEffect, useMemo, useState } from 'react';
+import { type PropsWithChildren, type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 import { AccessibilityInfo, Keyboard } from 'react-native';
 import { ApiFailure, explain, failureOf } from '../utils/api/failure';
 import { reportCrash } from '../utils/device/crashReports';
@@ -20,14 +20,29 @@ interface Feedback {
   confirm(question: Question): Promise<boolean>;
 }
 
-interface Shown {
-  toast: { message: string } | undefined;
-  question: (Question & { answer(confirmed: boolean): void }) | undefined;
+interface Asked extends Question {
+  confirmed: Promise<boolean>;
+  answer(confirmed: boolean): void;
 }
 
-const [FeedbackContext, useFeedback] = createRequiredContext<Feedback>('FeedbackProvider');
+interface Shown {
+  toast: { message: string } | undefined;
+  question: Asked | undefined;
+}
+
+type Shared = Omit<Feedback, 'confirm'> & { ask(question: Question): Asked };
+
+const [FeedbackContext, useShared] = createRequiredContext<Shared>('FeedbackProvider');
 const [ShownContext, useShownFeedback] = createRequiredContext<Shown>('FeedbackProvider');
-export { useFeedback, useShownFeedback };
+export { useShownFeedback };
+
+export function useFeedback(): Feedback {
+  const { ask, ...toasts } = useShared();
+  const asked = useRef<Asked>(undefined);
+  // A question ends with the screen that asked it, also at a sign-out.
+  useEffect(() => () => asked.current?.answer(false), []);
+  return { ...toasts, confirm: (question) => (asked.current = ask(question)).confirmed };
+}
 
 export function FeedbackProvider({ children }: PropsWithChildren): ReactElement {
   const [toast, setToast] = useState<Shown['toast']>();
@@ -42,7 +57,10 @@ export function FeedbackProvider({ children }: PropsWithChildren): ReactElement 
     return () => clearTimeout(timer);
   }, [toast]);
 
-  const feedback = useMemo<Feedback>(
+  // One that another replaces counts as declined, so that nothing waits for it for ever.
+  useEffect(() => () => question?.answer(false), [question]);
+
+  const feedback = useMemo<Shared>(
     () => ({
       toast: (message) => setToast({ message }),
       toastFailure(error) {
@@ -51,14 +69,19 @@ export function FeedbackProvider({ children }: PropsWithChildren): ReactElement 
         // These two change the whole screen, which says enough.
         if (failure.kind !== 'no_access' && failure.kind !== 'signed_out') setToast({ message: explain(failure) });
       },
-      confirm: (asked) =>
-        new Promise((resolve) => {
-          function answer(confirmed: boolean): void {
-            setQuestion(undefined);
+      ask(wording) {
+        let resolve: (confirmed: boolean) => void;
+        const asked: Asked = {
+          ...wording,
+          confirmed: new Promise((settle) => (resolve = settle)),
+          answer(confirmed) {
+            setQuestion((shown) => (shown === asked ? undefined : shown));
             resolve(confirmed);
-          }
-          setQuestion({ ...asked, answer });
-        }),
+          },
+        };
+        setQuestion(asked);
+        return asked;
+      },
     }),
     [],
   );

@@ -47,11 +47,11 @@ export async function signIn({ email }) {
   await sees('12 Maple Street');
 }
 
-/** Makes the picker offer temporary files, as it does on a phone. */
+/** Makes the picker offer files where its Android half puts them. */
 export async function stockPicker(count: number) {
   const bytes = Buffer.from(await office.sample('photo'), 'base64');
   const picked = Array.from({ length: count }, (_, index) => ({
-    path: `/cache/picked-${index}.jpg`,
+    path: `/sdcard/Android/data/app/files/Pictures/${index}.jpg`,
     mime: 'image/jpeg',
   }));
   for (const { path } of picked) disk.set(`file://${path}`, bytes);

@@ -15,7 +15,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
-jest.mock('react-native-image-crop-picker', () => ({ openPicker: jest.fn(), openCamera: jest.fn() }));
+jest.mock('react-native-image-crop-picker', () => ({ openPicker: jest.fn(), openCamera: jest.fn(), clean: jest.fn() }));
 jest.mock('react-native-date-picker', () => 'DatePicker');
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));

@@ -51,7 +51,7 @@ export function PostForm({ initial, initialPhotos, offersNotice, submitLabel, sa
   const { control } = form;
   const [isNotice, hasEnd] = useWatch({ control, name: ['is_notice', 'expires'] });
   const { field: dayField, fieldState: dayState } = useController({ control, name: 'day' });
-  const leave = useLeaveGuard(form.formState.isDirty);
+  const leave = useLeaveGuard(form.formState.isDirty, form.formState.isSubmitting);
 
   const submit = useSubmit(form, async ({ title, body, photo, is_notice, expires, day }, onProgress) => {
     // An untouched date keeps its moment, also when it is edited from another time zone.

@@ -54,7 +54,7 @@ export function DocumentFormScreen({ navigation }: ScreenProps<'DocumentForm'>):
   const { field: fileField, fieldState: fileState } = useController({ control, name: 'file' });
   const chosenFile: PickedPdf | undefined = fileField.value;
   const chosenAudience = useWatch({ control, name: 'audience' });
-  const leave = useLeaveGuard(Object.keys(form.formState.dirtyFields).length > 0);
+  const leave = useLeaveGuard(Object.keys(form.formState.dirtyFields).length > 0, form.formState.isSubmitting);
 
   const submit = useSubmit(form, async ({ audience, file, ...document }, onProgress) => {
     await upload(

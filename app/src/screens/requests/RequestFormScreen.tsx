@@ -36,7 +36,7 @@ function RequestForm({ unsent }: { unsent: Unsent | null }): ReactElement {
     },
   });
   const { control } = form;
-  const leave = useLeaveGuard(form.formState.isDirty);
+  const leave = useLeaveGuard(form.formState.isDirty, form.formState.isSubmitting);
 
   const submit = useSubmit(form, async ({ photos, ...request }, onProgress) => {
     const outcome = await send({ kind: 'request', payload: { ...request, unit_id: unit?.id } }, photos, onProgress);

@@ -32,7 +32,7 @@ function InviteForm({
   const invite = useInvite();
   const form = useForm({ resolver: zodResolver(InviteValues), defaultValues: { email: '', unit_id: unitId ?? '' } });
   const submit = useSubmit(form, ({ email, unit_id }) => invite(email, unit_id).then(onInvited));
-  useLeaveGuard(form.formState.isDirty);
+  useLeaveGuard(form.formState.isDirty, form.formState.isSubmitting);
   return (
     <>
       <FormText

@@ -7,6 +7,7 @@ import { Button } from '../../components/Button';
 import { FieldError } from '../../components/Field';
 import { Text } from '../../components/Text';
 import { Input } from '../../components/TextField';
+import { useFeedback } from '../../context/feedback';
 import { useOutboxItems, useSend, useUnsent } from '../../context/outbox';
 import { useColors } from '../../styles/theme';
 import { column, fill, row, space } from '../../styles/tokens';
@@ -29,6 +30,7 @@ interface Props extends Omit<CommentPayload, 'text'> {
 export function Composer({ on, id, unsent: unsentId, open }: Props): ReactElement | null {
   const colors = useColors();
   const navigation = useStack();
+  const { toast } = useFeedback();
   const unsent = useUnsent(unsentId) ?? null;
   const send = useSend(unsent);
   const form = useForm({
@@ -40,18 +42,30 @@ export function Composer({ on, id, unsent: unsentId, open }: Props): ReactElemen
     fieldState,
   } = useController({ control: form.control, name: 'text' });
   const error = fieldState.error?.message;
-  useLeaveGuard(value.trim() !== '');
+  useLeaveGuard(value.trim() !== '', form.formState.isSubmitting);
 
   useEffect(() => {
     if (unsent?.item.kind !== 'comment') return;
     form.setValue('text', [form.getValues('text').trim(), unsent.item.payload.text].filter(Boolean).join('\n'));
   }, [unsent, form]);
 
-  const { submit, busy } = useSubmit(form, async ({ text }) => {
-    await send({ kind: 'comment', payload: { on, id, text } });
+  function stopEditing(): void {
     if (unsentId) navigation.setParams({ unsent: undefined });
+  }
+
+  const { submit, busy } = useSubmit(form, async ({ text }) => {
+    const outcome = await send({ kind: 'comment', payload: { on, id, text } });
+    stopEditing();
     form.reset();
+    // In a long thread, its place is out of sight.
+    toast(outcome === 'queued' ? 'Saved on this device. It will be sent later.' : 'Comment sent.');
   });
+
+  function type(text: string): void {
+    onChange(text);
+    // What is written next is a new comment, and must not replace the failed one.
+    if (text === '') stopEditing();
+  }
 
   if (!open && value === '') return null;
   return (
@@ -67,7 +81,7 @@ export function Composer({ on, id, unsent: unsentId, open }: Props): ReactElemen
             multiline
             {...(Platform.OS === 'web' && { rows: 1 })}
             value={value}
-            onChangeText={onChange}
+            onChangeText={type}
             error={error}
             readOnly={busy}
             style={styles.input}

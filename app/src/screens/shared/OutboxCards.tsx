@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { OutboxCard } from '../../components/OutboxCard';
+import { useFeedback } from '../../context/feedback';
 import { useOutbox } from '../../context/outbox';
 import type { OutboxItem } from '../../utils/outbox/item';
 import { useStack } from '../navigation/routes';
@@ -22,12 +23,17 @@ interface Props {
 export function OutboxCards({ items, onEdit }: Props): ReactElement[] {
   const outbox = useOutbox();
   const { run } = useAction();
+  const { toast } = useFeedback();
+
+  async function discard(item: OutboxItem): Promise<void> {
+    if (!(await outbox.discard(item))) toast('Too late: it has just been sent.');
+  }
   return items.map((item) => (
     <OutboxCard
       key={item.id}
       item={item}
       actions={onEdit && { retry: () => run('retry', () => outbox.retry(item.id)), edit: () => onEdit(item) }}
-      onDiscard={() => run('discard', () => outbox.store.remove(item), DISCARD)}
+      onDiscard={() => run('discard', () => discard(item), DISCARD)}
     />
   ));
 }

@@ -4,20 +4,27 @@ import { useFeedback } from '../../context/feedback';
 import { warnBeforeUnload } from '../../utils/device/unload';
 import { useStack } from '../navigation/routes';
 
-/** Asks before the screen is left with unsent input. The returned function leaves without asking, once it is sent. */
-export function useLeaveGuard(hasInput: boolean): (leave: () => void) => void {
+const DISCARD = {
+  title: 'Discard what you entered?',
+  message: 'It has not been sent.',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+  destructive: true,
+};
+
+/**
+ * Asks before the screen is left with unsent input, and holds it while that is being sent, when discarding could not
+ * stop it. The returned function leaves without asking, once it is sent.
+ */
+export function useLeaveGuard(hasInput: boolean, isSending: boolean): (leave: () => void) => void {
   const navigation = useStack();
-  const { confirm } = useFeedback();
+  const { confirm, toast } = useFeedback();
   const [exit, setExit] = useState<{ leave(): void }>();
-  const guarded = hasInput && !exit;
+  const guarded = (hasInput || isSending) && !exit;
 
   usePreventRemove(guarded, async ({ data }) => {
-    const question = {
-      title: 'Discard what you entered?',
-      message: 'It has not been sent.',
-      cancelLabel: 'Keep editing',
-    };
-    if (await confirm({ ...question, confirmLabel: 'Discard', destructive: true })) navigation.dispatch(data.action);
+    if (isSending) toast('This is being sent. One moment.');
+    else if (await confirm(DISCARD)) navigation.dispatch(data.action);
   });
   useEffect(() => (guarded ? warnBeforeUnload() : undefined), [guarded]);
   // A push may have opened another screen in the meantime, which must not be the one that closes.

@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { failureOf } from '../../utils/api/failure';
 import { useAction } from './useAction';
 
@@ -18,14 +19,21 @@ export function useSubmit<Values extends FieldValues, Output>(
 ): Submit {
   const { running, run } = useAction();
   const [progress, setProgress] = useState<number>();
+  const { errors } = form.formState;
+  const firstError = Object.values(errors)[0]?.message;
+
+  // iOS has no live regions, so an error that appears elsewhere on the screen would pass in silence.
+  useEffect(() => {
+    if (typeof firstError === 'string' && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(firstError);
+  }, [firstError]);
 
   async function sendValid(values: Output): Promise<void> {
     try {
       await send(values, setProgress);
     } catch (error) {
       const failure = failureOf(error);
-      const errors = failure.kind === 'invalid' ? Object.entries(failure.fields) : [];
-      const inline = errors.filter(([name]) => name in form.getValues());
+      const refused = failure.kind === 'invalid' ? Object.entries(failure.fields) : [];
+      const inline = refused.filter(([name]) => name in form.getValues());
       if (inline.length === 0) throw error;
       for (const [name, message] of inline) form.setError(name as Path<Values>, { message }, { shouldFocus: true });
     } finally {
@@ -35,7 +43,7 @@ export function useSubmit<Values extends FieldValues, Output>(
   return {
     submit: () => run('submit', form.handleSubmit(sendValid)),
     busy: running !== undefined,
-    errorCount: Object.keys(form.formState.errors).length,
+    errorCount: Object.keys(errors).length,
     progress,
   };
 }

@@ -59,7 +59,8 @@ async function send(call: Exchange, token?: string): Promise<Answer> {
     token ? { ...call, headers: { ...call.headers, authorization: `Bearer ${token}` } } : call,
   );
   if (typeof outcome === 'object') {
-    online.set(true);
+    // A refused token may not be renewable just now, and calls that wake each other up would never rest.
+    if (outcome.status !== 401) online.set(true);
     return outcome;
   }
   // A silent server is a fault, but a network that swallows everything is being offline.

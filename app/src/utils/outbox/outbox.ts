@@ -31,6 +31,8 @@ export class Outbox {
   readonly inForm = new Signal<string | undefined>(undefined);
   private home: { tenancyId: string | null } | undefined;
   private turn: Promise<unknown> = Promise.resolve();
+  private attempt: { id: string; ended: Promise<unknown> } | undefined;
+  private readonly discarding = new Set<string>();
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
@@ -75,6 +77,19 @@ export class Outbox {
     this.drain();
   }
 
+  /** False if it was too late: an attempt that is under way cannot be called back, and is waited for. */
+  async discard(item: OutboxItem): Promise<boolean> {
+    this.discarding.add(item.id);
+    try {
+      if (this.attempt?.id === item.id) await this.attempt.ended;
+      const isUnsent = (await this.store.load()).some(({ id }) => id === item.id);
+      await this.store.remove(item);
+      return isUnsent;
+    } finally {
+      this.discarding.delete(item.id);
+    }
+  }
+
   private inTurn<Result>(step: () => Promise<Result>): Promise<Result> {
     const result = this.turn.then(step);
     this.turn = result.catch(ignore);
@@ -88,11 +103,13 @@ export class Outbox {
 
   private async sendWaiting(): Promise<void> {
     for (;;) {
-      const item = (await this.store.load()).find((candidate) => !hasFailed(candidate));
+      const item = (await this.store.load()).find((next) => !hasFailed(next) && !this.discarding.has(next.id));
       if (!item || !this.home || !this.online.get() || this.retryTimer || item.id === this.inForm.get()) return;
 
       if (item.tenancy_id === this.home.tenancyId) {
-        await this.send(item).catch((error: unknown) => this.recordFailure(item, failureOf(error)));
+        const ended = this.send(item).catch((error: unknown) => this.recordFailure(item, failureOf(error)));
+        this.attempt = { id: item.id, ended };
+        await ended.finally(() => (this.attempt = undefined));
       } else {
         await this.store.update(item.id, { attempts: MAX_ATTEMPTS, last_error: OTHER_HOME });
       }
