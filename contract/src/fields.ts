@@ -8,7 +8,7 @@ const BLANK = /[\s\u200b\u200e\u200f\u202a-\u202e\u2060]/u;
 const VISIBLE = /[^\s\p{Cf}]/u;
 const LONE_SURROGATE = /[\ud800-\udfff]/u;
 
-export function codePointCount(text: string): number {
+function codePointCount(text: string): number {
   return Array.from(text).length;
 }
 

@@ -11,7 +11,7 @@ export const OPEN_STATUSES: readonly RequestStatus[] = ['submitted', 'in_progres
 export type RequestParty = 'author' | 'household' | 'staff';
 
 /** From, to, and who may make the change. */
-export const STATUS_TABLE: Record<RequestStatus, Partial<Record<RequestStatus, RequestParty>>> = {
+const STATUS_TABLE: Record<RequestStatus, Partial<Record<RequestStatus, RequestParty>>> = {
   submitted: { in_progress: 'staff', resolved: 'staff', cancelled: 'author' },
   in_progress: { waiting_resident: 'staff', resolved: 'staff' },
   waiting_resident: { in_progress: 'staff' },

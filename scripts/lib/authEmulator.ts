@@ -3,7 +3,7 @@ import { createServer, type RequestListener } from 'node:http';
 import { createRequire } from 'node:module';
 import type { AddressInfo } from 'node:net';
 
-export const LOCAL_PROJECT = 'demo-tenant-resident';
+const LOCAL_PROJECT = 'demo-tenant-resident';
 
 export interface AuthEmulator {
   /** The settings that make the server use it. */

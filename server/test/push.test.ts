@@ -1,5 +1,5 @@
 import { expect, test, vi } from 'vitest';
-import statusPush from '../../contract/test/statusPush.json';
+
 import { DAY, HOUR, MINUTE, SECOND } from '../src/adapters/clock';
 import { of, startBuilding } from './support/fixtures';
 import { POST, REQUEST } from './support/samples';
@@ -24,12 +24,18 @@ async function startWithDevices() {
   return { ...scene, ...people, reached, request, addEvent };
 }
 
-test("a status change sends the requester the payload that the app's tests open", async () => {
+test('a status change sends the requester a message without personal details', async () => {
   const { world, staff, request, addEvent } = await startWithDevices();
   await addEvent(staff, { to_status: 'in_progress' });
   await world.settle();
   expect(world.google.pushes).toEqual([
-    JSON.parse(JSON.stringify(statusPush).replaceAll(statusPush.data.id, request.id)),
+    {
+      token: 'resident',
+      data: { type: 'request', id: request.id },
+      notification: { title: 'Request updated', body: 'The status of a request has changed.' },
+      android: { priority: 'high', notification: { channel_id: 'request', tag: request.id } },
+      apns: { headers: { 'apns-collapse-id': request.id }, payload: { aps: { sound: 'default' } } },
+    },
   ]);
 });
 

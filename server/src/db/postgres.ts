@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import type { Socket } from 'node:net';
 import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
@@ -16,6 +17,14 @@ function dropSilentConnections(pool: pg.Pool): void {
   pool.on('release', (_, client) => socketOf(client).setTimeout(0));
 }
 
+/** Names each select, so that a connection plans it once. Planning takes longer than running these. */
+function prepareSelects(client: pg.PoolClient): void {
+  const query = client.query.bind(client);
+  const named = (text: string, values: unknown[]): Promise<unknown> =>
+    query({ text, values, name: text.startsWith('select') ? hash('sha256', text, 'base64url') : undefined });
+  Object.assign(client, { query: named });
+}
+
 export function connectPostgres(connectionString: string, use: 'read' | 'write' | 'migrate'): Db {
   const pool = new pg.Pool({
     connectionString,
@@ -29,7 +38,7 @@ export function connectPostgres(connectionString: string, use: 'read' | 'write' 
   const ignore = (): void => undefined;
   pool.on('error', ignore);
   pool.on('connect', (client) => client.on('error', ignore));
-  if (use !== 'migrate') dropSilentConnections(pool);
+  if (use !== 'migrate') dropSilentConnections(pool.on('connect', prepareSelects));
   return new Kysely({ dialect: new PostgresDialect({ pool }) });
 }
 

@@ -18,7 +18,7 @@ const LEASE = 10 * MINUTE;
 const MAX_PUSH_ATTEMPTS = 32;
 
 /** FCM asks for at least 10 s before a retry, a minute after a 429, and some jitter. */
-export function retryDelay(attempts: number, error: unknown): number {
+function retryDelay(attempts: number, error: unknown): number {
   const first = errorCode(error) === 'messaging/message-rate-exceeded' ? MINUTE : 10 * SECOND;
   return Math.min(HOUR, first * 2 ** (attempts - 1)) * (1 + Math.random() / 4);
 }
