@@ -11,6 +11,10 @@ const wanted = createHash('sha256')
   .digest('hex');
 
 if (process.argv.includes('--record')) {
+  if (!existsSync('node_modules')) {
+    console.error('npm cannot build a global install from git. Leave out -g, or install the file from `npm pack`.');
+    process.exit(1);
+  }
   writeFileSync(RECORD, wanted);
 } else if (!existsSync(RECORD) || readFileSync(RECORD, 'utf8') !== wanted) {
   console.error('Installing dependencies. The first time takes a few minutes.');
