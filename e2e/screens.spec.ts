@@ -151,3 +151,16 @@ for (const [setup, options] of Object.entries(SETUPS)) {
     await check('upload', /^Only staff and the household/);
   });
 }
+
+test('the longest words stay on a small screen', async ({ building, deviceOf }) => {
+  const word = (length) => 'W'.repeat(length);
+  const resident = await building.moveIn('3B', word(60));
+  await resident.ok('createPost', { body: { title: word(80), body: 'Short' } });
+  await resident.ok('createRequest', { body: { category: 'other', title: word(79), description: word(200) } });
+  const device = await deviceOf(building.staff, SETUPS.small);
+  await device.sees(word(60));
+  expect(await device.page.evaluate(layoutFaults)).toEqual([]);
+  await device.text(word(79)).click();
+  await device.sees('Request filed');
+  expect(await device.page.evaluate(layoutFaults)).toEqual([]);
+});

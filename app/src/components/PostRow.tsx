@@ -31,9 +31,7 @@ export function PostRow({ post, onPress }: { post: Post; onPress(): void }): Rea
         {post.body}
       </Text>
       <View style={styles.byline}>
-        <Text preset="note" style={styles.author}>
-          {post.author_name}
-        </Text>
+        <Text preset="note">{post.author_name}</Text>
         <Text preset="note">{formatMoment(post.created_at)}</Text>
         {post.comment_count > 0 && (
           <Text preset="note" color="accent">
@@ -47,6 +45,6 @@ export function PostRow({ post, onPress }: { post: Post; onPress(): void }): Rea
 
 const styles = StyleSheet.create({
   byline: { ...wrappingRow, rowGap: 0, columnGap: space.md },
-  author: { flexShrink: 1 },
+
   thumbnail: { width: 72, height: 72 },
 });

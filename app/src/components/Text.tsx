@@ -3,6 +3,9 @@ import { Text as PlainText, type TextProps } from 'react-native';
 import { type ColorName, useColors } from '../styles/theme';
 import { typography } from '../styles/typography';
 
+// In a browser, one long word would otherwise push out of a row.
+const CONTAINED = { minWidth: 0, maxWidth: '100%' } as const;
+
 interface Props extends TextProps {
   preset?: keyof typeof typography;
   color?: ColorName;
@@ -17,7 +20,7 @@ export function Text({ preset = 'body', color, level, style, ...props }: Props):
     <PlainText
       {...(level && { role: 'heading', 'aria-level': level })}
       {...props}
-      style={[typography[preset], { color: colors[color ?? (isQuiet ? 'muted' : 'ink')] }, style]}
+      style={[CONTAINED, typography[preset], { color: colors[color ?? (isQuiet ? 'muted' : 'ink')] }, style]}
     />
   );
 }
