@@ -32,6 +32,10 @@ test('the command sets up buildings and staff while the server runs', async () =
   await run('remove-staff', '--building', building.id, '--email', email);
   expect((await staff.try('listUnits')).body.error).toBe('no_access');
 
+  for (const method of ['GET', 'HEAD']) {
+    expect((await fetch(`${server.url}/board`, { method })).headers.get('content-type')).toMatch(/^text\/html/);
+  }
+
   const { paths } = await (await fetch(`${server.url}/api/openapi.json`)).json();
   expect(
     Object.values(paths)

@@ -58,7 +58,9 @@ export async function registerPages(app: FastifyInstance, settings: Settings, as
 
   app.setNotFoundHandler((request, reply) => {
     const isScreen =
-      request.method === 'GET' && !request.url.startsWith(`${API_PREFIX}/`) && !/^[^?]*\./.test(request.url);
+      ['GET', 'HEAD'].includes(request.method) &&
+      !request.url.startsWith(`${API_PREFIX}/`) &&
+      !/^[^?]*\./.test(request.url);
     if (!isScreen) throw notFound();
     return reply.sendFile('index.html');
   });
