@@ -100,10 +100,7 @@ async function buildWeb(): Promise<void> {
   console.error('Building the web app.');
   await rm(WEB_RECORD, { force: true });
   await rm(WEB, { recursive: true, force: true });
-  // Expo exports only into the app's own folder. npm leaves any folder named node_modules out of a package.
-  const exported = join(ROOT, 'app/.expo/web-export');
-  await expo(['export', '--platform', 'web', '--output-dir', exported]);
-  await cp(exported, WEB, { recursive: true });
+  await expo(['export', '--platform', 'web', '--output-dir', WEB]);
   await buildServiceWorker();
   await buildViewer();
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, Pressable, StyleSheet } from 'react-native';
 import { type ColorName, useColors } from '../styles/theme';
-import { RADIUS, row, space, TOUCH_TARGET } from '../styles/tokens';
+import { dimmed, RADIUS, row, space, TOUCH_TARGET } from '../styles/tokens';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -45,7 +45,7 @@ export function Button({
         styles.button,
         { backgroundColor: fill && colors[fill], borderColor: edge ? colors[edge] : 'transparent' },
         (iconOnly || !edge) && styles.narrow,
-        pressed && styles.pressed,
+        pressed && dimmed,
       ]}
     >
       {busy ? (
@@ -75,6 +75,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS,
   },
   narrow: { paddingHorizontal: space.sm },
-  pressed: { opacity: 0.65 },
   label: { flexShrink: 1, fontSize: 15, textAlign: 'center' },
 });

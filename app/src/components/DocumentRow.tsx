@@ -6,7 +6,7 @@ import { wrappingRow } from '../styles/tokens';
 import { formatDate } from '../utils/text/dates';
 import { dotted } from '../utils/text/labels';
 import { Row } from './Row';
-import { Tag } from './Tag';
+import { FormerHouseholdTag, Tag } from './Tag';
 import { Text } from './Text';
 
 export function DocumentRow({ document, onPress }: { document: Document; onPress(): void }): ReactElement {
@@ -16,7 +16,7 @@ export function DocumentRow({ document, onPress }: { document: Document; onPress
       <View style={wrappingRow}>
         <Text preset="note">{dotted(formatDate(document.created_at), prettyBytes(document.size_bytes))}</Text>
         {document.unit_label && <Tag label={`Unit ${document.unit_label}`} />}
-        {document.former_household && <Tag label="Former household" tone="warning" />}
+        {document.former_household && <FormerHouseholdTag />}
       </View>
     </Row>
   );

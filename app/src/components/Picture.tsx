@@ -2,7 +2,7 @@ import { Image, type ImageProps } from 'expo-image';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useColors } from '../styles/theme';
-import { RADIUS, wrappingRow } from '../styles/tokens';
+import { dimmed, RADIUS, wrappingRow } from '../styles/tokens';
 import { Button } from './Button';
 
 interface Props extends Pick<ImageProps, 'style' | 'contentFit'> {
@@ -44,7 +44,7 @@ export function PictureGrid({ uris, onOpen, onRemove }: GridProps): ReactElement
                 role="button"
                 aria-label={`Open photo ${index + 1}`}
                 onPress={() => onOpen(index)}
-                style={({ pressed }) => pressed && styles.pressed}
+                style={({ pressed }) => pressed && dimmed}
               >
                 {picture}
               </Pressable>
@@ -68,5 +68,4 @@ export function PictureGrid({ uris, onOpen, onRemove }: GridProps): ReactElement
 
 const styles = StyleSheet.create({
   picture: { width: 96, height: 96 },
-  pressed: { opacity: 0.65 },
 });

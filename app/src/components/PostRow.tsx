@@ -45,6 +45,5 @@ export function PostRow({ post, onPress }: { post: Post; onPress(): void }): Rea
 
 const styles = StyleSheet.create({
   byline: { ...wrappingRow, rowGap: 0, columnGap: space.md },
-
   thumbnail: { width: 72, height: 72 },
 });

@@ -6,7 +6,7 @@ import { formatMoment } from '../utils/text/dates';
 import { dotted } from '../utils/text/labels';
 import type { IconName } from './Icon';
 import { Row } from './Row';
-import { StatusTag, Tag } from './Tag';
+import { FormerHouseholdTag, StatusTag } from './Tag';
 import { Text } from './Text';
 
 const ICONS: Record<RequestCategory, IconName> = {
@@ -31,7 +31,7 @@ export function RequestRow({ request, showsUnit, onPress }: Props): ReactElement
       <View style={wrappingRow}>
         <StatusTag status={request.status} />
         <Text preset="note">{dotted(showsUnit && `Unit ${request.unit_label}`, formatMoment(request.created_at))}</Text>
-        {request.former_household && <Tag label="Former household" tone="warning" />}
+        {request.former_household && <FormerHouseholdTag />}
       </View>
     </Row>
   );

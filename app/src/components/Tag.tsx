@@ -16,6 +16,10 @@ export function Tag({ label, tone = 'muted' }: { label: string; tone?: Tone }): 
   );
 }
 
+export function FormerHouseholdTag(): ReactElement {
+  return <Tag label="Former household" tone="warning" />;
+}
+
 const STATUS_TONES: Record<RequestStatus, Tone> = {
   submitted: 'muted',
   in_progress: 'info',

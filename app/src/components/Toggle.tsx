@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useColors } from '../styles/theme';
-import { RADIUS } from '../styles/tokens';
+import { dimmed, RADIUS } from '../styles/tokens';
 import { pressOnSpace } from './Choices';
 import { Row } from './Row';
 import { Text } from './Text';
@@ -37,7 +37,7 @@ export function Toggle({ label, hint, value, onChange }: Props): ReactElement {
       accessibilityHint={hint}
       onPress={flip}
       {...pressOnSpace(flip)}
-      style={({ pressed }) => pressed && styles.pressed}
+      style={({ pressed }) => pressed && dimmed}
     >
       <Row end={track}>
         <Text>{label}</Text>
@@ -50,5 +50,4 @@ export function Toggle({ label, hint, value, onChange }: Props): ReactElement {
 const styles = StyleSheet.create({
   track: { width: 46, padding: 3, borderWidth: 1, borderRadius: RADIUS + 2 },
   knob: { width: 18, height: 18, borderRadius: RADIUS },
-  pressed: { opacity: 0.65 },
 });

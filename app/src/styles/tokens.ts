@@ -9,3 +9,4 @@ export const column = { width: '100%', maxWidth: 720, alignSelf: 'center' } as c
 export const row = { flexDirection: 'row', alignItems: 'center', gap: space.sm } as const;
 export const wrappingRow = { ...row, flexWrap: 'wrap' } as const;
 export const fill = { flex: 1 } as const;
+export const dimmed = { opacity: 0.65 } as const;

@@ -38,7 +38,11 @@ export function connectPostgres(connectionString: string, use: 'read' | 'write' 
   const ignore = (): void => undefined;
   pool.on('error', ignore);
   pool.on('connect', (client) => client.on('error', ignore));
-  if (use !== 'migrate') dropSilentConnections(pool.on('connect', prepareSelects));
+  // A migration may rightly be silent for long, and runs nothing twice.
+  if (use !== 'migrate') {
+    pool.on('connect', prepareSelects);
+    dropSilentConnections(pool);
+  }
   return new Kysely({ dialect: new PostgresDialect({ pool }) });
 }
 

@@ -56,6 +56,7 @@ export function registerEndpoints(
       return;
     }
     request.caller = requireCaller(await callerByUid(database.read, identity.uid));
+    // The building is named in the body, but someone who is staff nowhere need not send 20 MB to be refused.
     if (route.files?.kind === 'pdf') chosenStaffPlace(request.caller, undefined);
   }
 

@@ -6,7 +6,7 @@ import { LoadState, StaleNotice } from '../../components/LoadState';
 import { Notice } from '../../components/Notice';
 import { ScrollPage } from '../../components/ScrollPage';
 import { Section } from '../../components/Section';
-import { StatusTag, Tag } from '../../components/Tag';
+import { FormerHouseholdTag, StatusTag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { Timeline } from '../../components/Timeline';
 import { useRequest } from '../../context/queries/requests';
@@ -33,7 +33,7 @@ function Summary({ request }: { request: ServiceRequest }): ReactElement {
         <Text preset="note">
           {dotted(REQUEST_CATEGORY_LABELS[request.category], building, `Unit ${request.unit_label}`)}
         </Text>
-        {request.former_household && <Tag label="Former household" tone="warning" />}
+        {request.former_household && <FormerHouseholdTag />}
       </View>
       <Text preset="heading" level={2} selectable>
         {request.title}

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button';
 import { Picture, PictureGrid } from '../../components/Picture';
 import { useColors } from '../../styles/theme';
-import { fill, space } from '../../styles/tokens';
+import { dimmed, fill, space } from '../../styles/tokens';
 
 /** Thumbnails that open at full size. A single photo gets the page's width. */
 export function PhotoGallery({ photos }: { photos: Photo[] }): ReactElement {
@@ -23,7 +23,7 @@ export function PhotoGallery({ photos }: { photos: Photo[] }): ReactElement {
           role="button"
           aria-label="Open photo"
           onPress={() => setOpenIndex(0)}
-          style={({ pressed }) => pressed && styles.pressed}
+          style={({ pressed }) => pressed && dimmed}
         >
           <Picture uri={only.thumbnail_url} label="Photo" style={styles.single} />
         </Pressable>
@@ -49,5 +49,4 @@ export function PhotoGallery({ photos }: { photos: Photo[] }): ReactElement {
 const styles = StyleSheet.create({
   single: { width: '100%', maxWidth: 420, aspectRatio: 4 / 3 },
   bar: { alignItems: 'flex-end', padding: space.sm },
-  pressed: { opacity: 0.65 },
 });

@@ -7,7 +7,7 @@ import { PickerDialog } from '../../components/Picker';
 import { RefreshButton } from '../../components/pullToRefresh';
 import { Text } from '../../components/Text';
 import { usePlace } from '../../context/session';
-import { column, fill, NARROW_WINDOW, row, space, TOUCH_TARGET, wrappingRow } from '../../styles/tokens';
+import { column, dimmed, fill, NARROW_WINDOW, row, space, TOUCH_TARGET, wrappingRow } from '../../styles/tokens';
 import type { Loadable } from '../../utils/loadable';
 import { OfflineBanner } from './OfflineBanner';
 import { useRefreshOnReturn } from './useRefreshOnReturn';
@@ -24,7 +24,7 @@ function BuildingSwitcher(): ReactElement | null {
         role="button"
         aria-label={`Switch building, now ${building.name}`}
         onPress={() => setOpen(true)}
-        style={({ pressed }) => [styles.switcher, pressed && styles.pressed]}
+        style={({ pressed }) => [styles.switcher, pressed && dimmed]}
       >
         <Text preset="caption" color="accent" numberOfLines={1} style={styles.shrinks}>
           {building.name}
@@ -96,6 +96,5 @@ const styles = StyleSheet.create({
     zIndex: 1,
   },
   shrinks: { flexShrink: 1 },
-  pressed: { opacity: 0.65 },
   behind: { display: 'none' },
 });

@@ -1,7 +1,7 @@
 import { LIMITS, type Page, type Post } from '@tenant-resident/contract';
 import { LRUCache } from 'lru-cache';
 import type { Place } from '../../access';
-import { AFTER_ALL } from '../../db/ids';
+import { AFTER_ALL, newerFirst } from '../../db/ids';
 import type { Db } from '../../db/schema';
 import type { View } from '../../http/call';
 import { idAfter, PAGE_ROWS, readCursor, toPage } from '../../http/paging';
@@ -52,7 +52,7 @@ export class Feed {
     const now = view.now.toISOString();
     const { pinned, unpinned } = await this.top(view.db, place, now);
     return [...pinned.slice(0, LIMITS.homePosts), ...unpinned.slice(0, LIMITS.homePosts)]
-      .sort((a, b) => (a.id < b.id ? 1 : -1))
+      .sort(newerFirst)
       .slice(0, LIMITS.homePosts)
       .map((row) => presentPost(row, view.links, now));
   }

@@ -1,6 +1,6 @@
 import { type NewRequest, nextStatuses, type RequestDetail } from '@tenant-resident/contract';
 import { chosenPlace, homeToFileFor, requestParties, visibleRequest } from '../../access';
-import { AFTER_ALL, newId } from '../../db/ids';
+import { AFTER_ALL, newerFirst, newId } from '../../db/ids';
 import { bit } from '../../db/schema';
 import type { Handlers, View } from '../../http/call';
 import { notFound } from '../../http/errors';
@@ -56,10 +56,7 @@ export function requestRoutes(
       const places = query.building_id ? [chosenPlace(caller, query.building_id)] : caller.places;
       const before = readCursor(query.cursor) ?? AFTER_ALL;
       const lists = await Promise.all(places.map((place) => listRequests(db, place, query.status ?? 'any', before)));
-      return toPage(
-        lists.flat().sort((a, b) => (a.id < b.id ? 1 : -1)),
-        presentRequest,
-      );
+      return toPage(lists.flat().sort(newerFirst), presentRequest);
     },
 
     createRequest: ({ body, uploads, idempotency, write }) =>
